@@ -68,10 +68,16 @@ export function invalidField(field: string, problem: FieldProblem): Refusal {
 export function parseInput<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
+  path: readonly string[] = [],
 ): z.output<Schema> {
   const result = schema.safeParse(input);
   if (!result.success) {
-    throw invalidInput(result.error.issues);
+    throw invalidInput(
+      result.error.issues.map(issue => ({
+        ...issue,
+        path: [...path, ...issue.path],
+      })),
+    );
   }
   return result.data;
 }
