@@ -1,0 +1,20 @@
+import {
+  activitySchema,
+  facilityOfferSchema,
+  facilitySchema,
+  promotionSchema,
+} from '@douz/domain/contracts/catalogue';
+import type {AxiosInstance} from 'axios';
+import {paths} from '../routes/paths';
+import {parsed} from './http/answers';
+
+export const catalogueService = (http: AxiosInstance) => ({
+  activities: () =>
+    parsed(activitySchema.array(), http.get(paths.catalogue.activities)),
+  facilities: () =>
+    parsed(facilitySchema.array(), http.get(paths.catalogue.facilities)),
+  facility: (id: string) =>
+    parsed(facilityOfferSchema, http.get(paths.catalogue.facility(id))),
+  promotions: () =>
+    parsed(promotionSchema.array(), http.get(paths.catalogue.promotions)),
+});

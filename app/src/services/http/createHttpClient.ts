@@ -1,0 +1,71 @@
+import {SERVER_TIME_HEADER} from '@douz/domain/contracts/network';
+import {SECOND, type Instant} from '@douz/domain/rules/time';
+import axios, {
+  type AxiosAdapter,
+  type AxiosInstance,
+  type AxiosResponse,
+  type InternalAxiosRequestConfig,
+} from 'axios';
+import i18next from 'i18next';
+import {getDevice} from '../../device/DeviceProvider';
+import {noteServerTime} from '../../store/clock';
+import {noteServerAnswers} from '../../store/connection';
+import {toApiError} from './ApiError';
+import {bearer, fail} from './session';
+
+declare module 'axios' {
+  interface AxiosRequestConfig {
+    /** By the phone's clock. */
+    sentAt?: Instant;
+  }
+}
+
+const TIMEOUT = 15 * SECOND;
+
+function prepare(request: InternalAxiosRequestConfig) {
+  request.headers.set('Authorization', bearer());
+  request.headers.set('Accept-Language', i18next.language);
+  request.sentAt = getDevice().clock.wallTime();
+  return request;
+}
+
+function readServerTime({headers, config}: AxiosResponse): void {
+  const serverTime = Date.parse(String(headers[SERVER_TIME_HEADER]));
+  // A download may come from an HTTP cache, with the time of its first answer.
+  const isFresh = config.responseType !== 'arraybuffer';
+  if (isFresh && config.sentAt && !Number.isNaN(serverTime)) {
+    noteServerTime(serverTime, config.sentAt);
+  }
+}
+
+function accept(response: AxiosResponse): AxiosResponse {
+  readServerTime(response);
+  noteServerAnswers(true);
+  return response;
+}
+
+function reject(cause: unknown): never {
+  if (!axios.isAxiosError(cause)) {
+    throw cause;
+  }
+  if (cause.response) {
+    readServerTime(cause.response);
+  }
+  fail(toApiError(cause), cause.config?.headers.get('Authorization'));
+}
+
+export function createHttpClient(settings: {
+  baseURL: string;
+  adapter?: AxiosAdapter;
+}): AxiosInstance {
+  const http = axios.create({
+    ...settings,
+    timeout: TIMEOUT,
+    // Every address is put under `baseURL`, so the token reaches no other host.
+    allowAbsoluteUrls: false,
+  });
+  // Synchronous, so that a call carries the session in which it was made.
+  http.interceptors.request.use(prepare, null, {synchronous: true});
+  http.interceptors.response.use(accept, reject);
+  return http;
+}

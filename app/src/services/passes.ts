@@ -1,0 +1,13 @@
+import {passBatchSchema} from '@douz/domain/contracts/access';
+import {MOST_PASSES} from '@douz/domain/rules/passes';
+import type {AxiosInstance} from 'axios';
+import {paths} from '../routes/paths';
+import {parsed} from './http/answers';
+
+export const passService = (http: AxiosInstance) => ({
+  fetchBatch: () =>
+    parsed(
+      passBatchSchema,
+      http.get(paths.passes, {params: {count: MOST_PASSES}}),
+    ),
+});
