@@ -1,0 +1,3 @@
+export interface Draft {
+  facilityId: string;
+}

@@ -1,0 +1,16 @@
+import {useQuery} from '@tanstack/react-query';
+import {useClock} from '../../store/clock';
+import {keys} from '../query/keys';
+import {useServices} from './services';
+
+export function useNetwork() {
+  const {network} = useServices();
+  return useQuery({
+    queryKey: keys.network,
+    async queryFn() {
+      const description = await network.describe();
+      useClock.setState({zone: description.zone});
+      return description;
+    },
+  });
+}

@@ -1,0 +1,23 @@
+import {useSignedIn} from '../../store/session';
+import {useAccount} from '../hooks/account';
+import {useFamilyPhotos} from '../hooks/beneficiaries';
+import {useActivities, useFacilities} from '../hooks/catalogue';
+import {useInvoices} from '../hooks/invoices';
+import {useNetwork} from '../hooks/network';
+import {useSubscriptions} from '../hooks/subscriptions';
+
+function FamilyData() {
+  useSubscriptions();
+  useAccount();
+  useFamilyPhotos();
+  useInvoices();
+  useActivities();
+  useFacilities();
+  return null;
+}
+
+/** Keeps fresh what must be there offline, whether or not its screen was opened. */
+export function FetchAhead() {
+  useNetwork();
+  return useSignedIn() ? <FamilyData /> : null;
+}
