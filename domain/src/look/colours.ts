@@ -17,6 +17,7 @@ const constant = {
   'code-ink': '#000000',
   'code-paper': '#ffffff',
   scrim: '#0b0c0e99',
+  skin: '#b9774b',
 };
 
 // Every `ink` role reaches 4.5:1 on the page, on a card and on its own tint.
