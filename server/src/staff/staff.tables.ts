@@ -36,3 +36,12 @@ export const staffSessions = pgTable(
   },
   table => [index('staff_sessions_staff').on(table.staffId)],
 );
+
+/** The latest e-mailed link with which each person may choose a password. */
+export const passwordLinks = pgTable('staff_password_links', {
+  staffId: uuid()
+    .primaryKey()
+    .references(() => staff.id, {onDelete: 'cascade'}),
+  fingerprint: text().notNull().unique(),
+  expiresAt: instant().notNull(),
+});
