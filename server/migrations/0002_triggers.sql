@@ -55,3 +55,7 @@ FOR EACH STATEMENT EXECUTE FUNCTION revise_catalogue();
 --> statement-breakpoint
 CREATE TRIGGER revise_catalogue AFTER INSERT OR UPDATE OR DELETE ON promotions
 FOR EACH STATEMENT EXECUTE FUNCTION revise_catalogue();
+--> statement-breakpoint
+
+CREATE TRIGGER audit_entries_never_change BEFORE UPDATE OR DELETE ON audit_entries
+FOR EACH ROW EXECUTE FUNCTION refuse_change();
