@@ -1,0 +1,33 @@
+// Published as ES modules, JSX or TypeScript.
+const UNCOMPILED_PACKAGES = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@dr.pogodin',
+  '@gorhom',
+  '@noble',
+  '@shopify',
+  'iconsax-react-native',
+  'nativewind',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/test'],
+  testPathIgnorePatterns: ['<rootDir>/test/release/'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/test/support/noStyles.js',
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+  },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`,
+  ],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setUp.ts'],
+  clearMocks: true,
+  // A file's first test also compiles the screens that it opens.
+  testTimeout: 120_000,
+};
