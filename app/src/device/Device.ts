@@ -35,6 +35,8 @@ export interface Device {
     /** False when no app on the phone takes the address. */
     open(url: string): Promise<boolean>;
     openSettings(): void;
+    /** Tells of the link that launched the app, then of each later one. */
+    onIncoming(listener: (url: string) => void): () => void;
   };
 
   HostedPage: ComponentType<HostedPageProps>;
