@@ -11,33 +11,36 @@ import {
 } from './drawing/shapes';
 
 const gateway = [
-  dot(292, 62, 30, 'sun'),
-  ...faded(0.3, pill('M26 78h52M50 60h44', 13, 'violet')),
+  dot(302, 62, 30, 'sun'),
+  ...faded(0.3, pill('M16 78h44M36 60h44', 13, 'violet')),
   ...faded(0.5, pill('M286 84h52', 13, 'mauve')),
-  ...faded(0.45, ...arch(52, 280, 0.92, 'sky')),
+  ...faded(0.45, ...arch(40, 280, 0.7, 'sky')),
   ...placed(
-    'translate(23 200) scale(.6)',
+    'translate(18 222) scale(.46)',
     wave(0, 0, 2, 'code-paper'),
     wave(0, 24, 2, 'code-paper'),
   ),
-  ...faded(0.35, ...arch(308, 280, 0.92, 'violet')),
-  ...arch(180, 280, 2.06, 'lime'),
-  ...arch(180, 280, 1.74, 'lime-tint'),
-  ...star(180, 36, 6, 'on-hue'),
+  ...faded(0.35, ...arch(320, 280, 0.7, 'violet')),
+  patch('M76 280V38a26 26 0 0 1 26-26h156a26 26 0 0 1 26 26v242z', 'lime'),
+  ...faded(0.72, ...arch(180, 280, 1.8, 'code-paper')),
+  ...star(104, 42, 9, 'violet'),
+  ...star(256, 42, 9, 'violet'),
+  pill('M140 29h.1m20 0h.1m20 0h.1m20 0h.1m20 0h.1', 6, 'on-hue'),
 ];
 
 const mother = [
-  pill('M166 230l-8 42M188 230l8 42', 16, 'ink'),
-  pill('M176 146l-30 26-20 22M178 146l34 8 14-24', 13, 'ink'),
+  pill('M166 230l-8 42M188 230l8 42', 16, 'mauve'),
+  pill('M157 274h9M196 274h10', 14, 'ink'),
+  pill('M176 146l-30 26-20 22M178 146l34 8 14-24', 13, 'skin'),
   pill('M176 146l-30 26M178 146l34 8', 19, 'violet'),
   patch(
     'M159 148a18 18 0 0 1 36 0l13 86a10 10 0 0 1-10 11h-42a10 10 0 0 1-10-11z',
     'violet',
   ),
   pill('M160 184h34', 6, 'sun'),
-  pill('M172 128q-14 4-24 16', 12, 'warning'),
-  dot(177, 111, 21, 'warning'),
-  dot(181, 111, 13, 'ink'),
+  pill('M172 128q-14 4-24 16', 12, 'sun'),
+  dot(177, 111, 21, 'sun'),
+  dot(181, 111, 13, 'skin'),
 ];
 
 const phone = placed(
@@ -51,6 +54,7 @@ const daughter = placed(
   'translate(6 150) scale(.62)',
   ...figure(
     {
+      ponytail: true,
       head: [152, 52],
       chest: [151, 88],
       hip: [148, 134],
@@ -66,7 +70,6 @@ const daughter = placed(
     'danger',
     'sun',
   ),
-  dot(134, 42, 8, 'ink'),
 );
 
 const son = placed(

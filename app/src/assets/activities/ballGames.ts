@@ -32,9 +32,9 @@ export const football: Scene = {
         ],
       },
       'danger',
-      'code-paper',
+      'on-hue',
     ),
-    ...ball(236, 144),
+    ...ball(238, 130),
   ],
 };
 
@@ -49,6 +49,7 @@ export const basketball: Scene = {
   subject: [
     ...figure(
       {
+        ponytail: true,
         head: [140, 62],
         chest: [146, 96],
         hip: [138, 140],
@@ -62,7 +63,7 @@ export const basketball: Scene = {
         ],
       },
       'violet',
-      'code-paper',
+      'on-hue',
     ),
     dot(206, 45, 19, 'warning'),
     pill(
@@ -97,6 +98,7 @@ export const tennis: Scene = {
     ),
     ...figure(
       {
+        ponytail: true,
         head: [143, 60],
         chest: [139, 95],
         hip: [132, 140],
@@ -110,7 +112,7 @@ export const tennis: Scene = {
         ],
       },
       'violet',
-      'code-paper',
+      'on-hue',
     ),
     dot(248, 110, 9, 'warning'),
   ],

@@ -15,6 +15,7 @@ export const swimming: Scene = {
   subject: [
     ...figure(
       {
+        barefoot: true,
         head: [212, 118],
         chest: [177, 131],
         hip: [130, 144],
@@ -30,7 +31,7 @@ export const swimming: Scene = {
       'violet',
       'violet',
     ),
-    patch('M196.5 122a16 16 0 0 1 30-11z', 'danger'),
+    patch('M199 130a17.5 17.5 0 1 1 29-19z', 'danger'),
     ...faded(
       0.85,
       patch(`M-8 150${'q12-11 24 0t24 0'.repeat(7)}V240H-8z`, 'sky'),
@@ -74,7 +75,7 @@ export const fitness: Scene = {
         ],
       },
       'lime',
-      'code-paper',
+      'on-hue',
     ),
   ],
 };
@@ -88,6 +89,7 @@ export const athletics: Scene = {
   ],
   subject: figure(
     {
+      ponytail: true,
       head: [192, 54],
       chest: [177, 87],
       hip: [153, 132],
@@ -115,6 +117,7 @@ export const martialArts: Scene = {
   subject: [
     ...figure(
       {
+        barefoot: true,
         head: [106, 62],
         chest: [123, 93],
         hip: [152, 130],
@@ -145,6 +148,8 @@ export const gymnastics: Scene = {
     pill('m208 72 14-24', 3, 'ink'),
     ...figure(
       {
+        barefoot: true,
+        ponytail: true,
         head: [162, 66],
         chest: [161, 101],
         hip: [158, 146],

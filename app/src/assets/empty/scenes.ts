@@ -1,4 +1,5 @@
 import type {Hue} from '@douz/domain/look/colours';
+import {face} from '../drawing/figure';
 import {arch, codeSketch, football, star} from '../drawing/motifs';
 import {
   dot,
@@ -41,13 +42,13 @@ const bust = (x: number, y: number, scale: number, hue: Hue) =>
       'M-26-8v-22a26 26 0 0 1 52 0v22a8 8 0 0 1-8 8h-36a8 8 0 0 1-8-8z',
       hue,
     ),
-    dot(0, -77, 17, 'ink'),
+    ...face(0, -73),
   );
 
 export const emptyScenes = {
   subscriptions: staged(
     'lime',
-    ...arch(100, 140, 1, 'lime'),
+    patch('M52 140V38a18 18 0 0 1 18-18h60a18 18 0 0 1 18 18v102z', 'lime'),
     ...arch(100, 140, 0.72, 'on-hue'),
     pill('M100 120V78m-13 13 13-13 13 13', 7, 'lime'),
     pill('M34 142h132', 6, 'ink'),
@@ -115,6 +116,8 @@ export const emptyScenes = {
     'lime',
     ...bust(74, 136, 1.14, 'violet'),
     ...bust(128, 136, 1.02, 'lime'),
+    dot(128, 62, 20, 'sun'),
+    dot(125, 62, 12, 'skin'),
     ...bust(102, 140, 0.6, 'warning'),
     ...seal(158, 120, 'sky', PLUS),
   ),
