@@ -1,0 +1,73 @@
+import {plusDays, type CalendarDate} from '@douz/domain/rules/calendar';
+import type {Identity} from '@douz/domain/rules/people';
+import {nth} from './ids';
+import {unlinkedRegistration} from './logins';
+import {samplePlan, type SamplePlan} from './plans';
+import {programmes} from './sports';
+import {facilityIds, hasRoundPrices, venues, type Venue} from './venues';
+
+/** Someone who registered at a counter before the network had the app. */
+export interface OnSiteMember extends Identity {
+  reference: string;
+  plan: SamplePlan;
+  slotIds: string[];
+  startDate: CalendarDate;
+}
+
+const CROWDED_VENUES = 7;
+
+const NAMES = [
+  {
+    given: ['Hamza', 'Khadija', 'Mehdi', 'Imane', 'Othmane', 'Sanaa', 'Réda'],
+    family: ['Tazi', 'El Fassi', 'Ouazzani', 'Chraïbi', 'Aït Lahcen'],
+  },
+  {
+    given: ['يوسف', 'مريم', 'أنس', 'هاجر', 'إلياس', 'زينب', 'عمر'],
+    family: ['العلمي', 'الإدريسي', 'بنجلون', 'الصقلي', 'أمزيان'],
+  },
+] as const;
+
+function inventedName(index: number): string {
+  const {given, family} = nth(NAMES, index);
+  return `${nth(given, index)} ${nth(family, index)}`;
+}
+
+/** Fills the last slot of the venue's first class, and all but one seat of the slot before. */
+function crowdAt(venue: Venue, today: CalendarDate): OnSiteMember[] {
+  const [sport] = venue.sports;
+  const plan = samplePlan(venue.facility.id, sport, 12);
+  const lastFirst = plan.slots.map(slot => slot.id).reverse();
+  const withoutSecond = lastFirst.filter((_, place) => place !== 1);
+
+  return Array.from({length: programmes[sport].seats}, (_, seat) => {
+    const serial = venue.serial * 100 + seat;
+    return {
+      reference: `REG-SP${String(serial).padStart(6, '0')}`,
+      fullName: inventedName(serial),
+      birthDate: plusDays('1975-01-01', seat * 541 + venue.serial),
+      plan,
+      slotIds: (seat === 0 ? withoutSecond : lastFirst).slice(
+        0,
+        plan.slotsPerWeek,
+      ),
+      startDate: plusDays(today, -60 - seat),
+    };
+  });
+}
+
+export function onSiteMembers(today: CalendarDate): OnSiteMember[] {
+  const plan = samplePlan(facilityIds.family, 'swimming', 12);
+  const mornings = plan.slots.filter(slot => slot.start === '09:00');
+  return [
+    {
+      ...unlinkedRegistration,
+      plan,
+      slotIds: mornings.map(slot => slot.id),
+      startDate: plusDays(today, -20),
+    },
+    ...venues
+      .filter(venue => !hasRoundPrices(venue.facility.id))
+      .slice(0, CROWDED_VENUES)
+      .flatMap(venue => crowdAt(venue, today)),
+  ];
+}
