@@ -29,7 +29,7 @@ function FactRow({label, value, detail, money}: Fact) {
       <Text
         weight="semibold"
         colour={money ? 'violet-ink' : 'ink'}
-        className="shrink">
+        className="shrink text-right web:text-end">
         {value}
       </Text>
     </View>

@@ -1,0 +1,51 @@
+import type {Subscription} from '@douz/domain/contracts/subscriptions';
+import {capitalised} from '@douz/domain/format/dates';
+import {
+  daysBetween,
+  type CalendarDate,
+  type Period,
+} from '@douz/domain/rules/calendar';
+import type {WeeklyTime} from '@douz/domain/rules/slots';
+import {wallClockAt, type Instant} from '@douz/domain/rules/time';
+import {useTranslation} from 'react-i18next';
+import type {Group} from '../utils/helpers/groups';
+import {useToday, useZone} from '../utils/hooks/clock';
+import {useFormat} from './useFormat';
+
+/** How Home, Cards and Registrations word the days, hours and people of subscriptions. */
+export function useSubscriptionTexts() {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const zone = useZone();
+
+  function comingDay(date: CalendarDate): string {
+    const days = daysBetween(today, date);
+    if (days === 0 || days === 1) {
+      return t(days === 0 ? 'subscription.today' : 'subscription.tomorrow');
+    }
+    return capitalised(format.date(date, days < 7 ? 'weekday' : 'dayAndMonth'));
+  }
+
+  return {
+    /** `Tomorrow, 17:00` */
+    session(startsAt: Instant | string) {
+      const {date, time} = wallClockAt(new Date(startsAt).getTime(), zone);
+      return t('subscription.dayAndTime', {day: comingDay(date), time});
+    },
+    hours: ({start, end}: WeeklyTime) => format.ltr(`${start}–${end}`),
+    period: ({startDate, endDate}: Period) =>
+      `${format.date(startDate)} – ${format.date(endDate)}`,
+    daysRemaining: ({status, daysRemaining}: Subscription) =>
+      status === 'active' && daysRemaining === 0
+        ? t('subscription.lastDay')
+        : format.number(daysRemaining),
+    party: (party: Group<Subscription>) =>
+      party.length > 2
+        ? t('subscription.party', {
+            name: party[0].beneficiaryName,
+            count: party.length - 1,
+          })
+        : format.list(party.map(each => each.beneficiaryName)),
+  };
+}
