@@ -1,0 +1,44 @@
+import type {Invoice} from '@douz/domain/contracts/invoices';
+import {useTranslation} from 'react-i18next';
+import {EmptyArt} from '../../assets/empty/EmptyArt';
+import {Button} from '../../components/Button/Button';
+import {Glow} from '../../components/Glow/Glow';
+import {ListScreen} from '../../components/Screen/ListScreen';
+import {EmptyState} from '../../components/State/EmptyState';
+import {QueryView} from '../../components/State/QueryView';
+import type {ScreenProps} from '../../navigation/params';
+import {useInvoices} from '../../utils/hooks/invoices';
+import {InvoiceRow} from './components/InvoiceRow';
+
+const drawRow = ({item}: {item: Invoice}) => <InvoiceRow invoice={item} />;
+
+export function InvoicesScreen({navigation}: ScreenProps<'Invoices'>) {
+  const {t} = useTranslation();
+  const query = useInvoices();
+
+  return (
+    <ListScreen
+      title={t('invoices.title')}
+      backdrop={<Glow hue="violet" strength={0.3} />}
+      onRefresh={query.refetch}
+      data={query.data}
+      keyExtractor={invoice => invoice.id}
+      renderItem={drawRow}
+      ListEmptyComponent={
+        <QueryView query={query}>
+          {() => (
+            <EmptyState
+              art={<EmptyArt name="invoices" />}
+              title={t('invoices.empty.title')}
+              message={t('invoices.empty.message')}>
+              <Button
+                label={t('subscription.findFacility')}
+                onPress={() => navigation.popTo('Tabs', {screen: 'Facilities'})}
+              />
+            </EmptyState>
+          )}
+        </QueryView>
+      }
+    />
+  );
+}
