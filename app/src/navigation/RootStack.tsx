@@ -1,0 +1,23 @@
+import {useSignedIn} from '../store/session';
+import {authScreens} from './auth/screens';
+import {buyingScreens} from './buying/screens';
+import {memberScreens} from './member/screens';
+import {Stack} from './Stack';
+import {Tabs} from './tabs/Tabs';
+
+const signedInScreens = (
+  <>
+    <Stack.Screen name="Tabs" component={Tabs} />
+    {buyingScreens}
+    {memberScreens}
+  </>
+);
+
+export function RootStack() {
+  const isSignedIn = useSignedIn();
+  return (
+    <Stack.Navigator screenOptions={{headerShown: false}}>
+      {isSignedIn ? signedInScreens : authScreens}
+    </Stack.Navigator>
+  );
+}
