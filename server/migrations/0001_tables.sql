@@ -1,6 +1,7 @@
 CREATE TYPE "public"."denial_reason" AS ENUM('invalid_token', 'token_expired', 'token_not_yet_valid', 'not_active', 'not_started', 'ended', 'wrong_facility', 'facility_closed', 'outside_slot', 'already_entered');--> statement-breakpoint
 CREATE TYPE "public"."language" AS ENUM('fr', 'ar', 'en');--> statement-breakpoint
 CREATE TYPE "public"."theme" AS ENUM('system', 'light', 'dark');--> statement-breakpoint
+CREATE TYPE "public"."challenge_purpose" AS ENUM('sign_up', 'sign_in', 'contact');--> statement-breakpoint
 CREATE TYPE "public"."relation" AS ENUM('self', 'spouse', 'child', 'other');--> statement-breakpoint
 CREATE TYPE "public"."invoice_kind" AS ENUM('invoice', 'receipt', 'credit_note');--> statement-breakpoint
 CREATE TYPE "public"."order_failure" AS ENUM('cancelled', 'declined', 'processor_unavailable');--> statement-breakpoint
@@ -54,6 +55,21 @@ CREATE TABLE "member_sessions" (
 	"fingerprint" text PRIMARY KEY NOT NULL,
 	"account_id" uuid NOT NULL,
 	"last_used_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "challenges" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"purpose" "challenge_purpose" NOT NULL,
+	"contact" text NOT NULL,
+	"language" "language" NOT NULL,
+	"account_id" uuid,
+	"applicant" jsonb,
+	"code_hash" text,
+	"tries_left" smallint NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "challenges_applicant" CHECK ((purpose = 'sign_up') = (applicant is not null)),
+	CONSTRAINT "challenges_account" CHECK ((purpose = 'contact') = (account_id is not null)),
+	CONSTRAINT "challenges_tries" CHECK (tries_left >= 0)
 );
 --> statement-breakpoint
 CREATE TABLE "beneficiaries" (
@@ -173,6 +189,17 @@ CREATE TABLE "invoices" (
 	CONSTRAINT "invoices_number_unique" UNIQUE("number"),
 	CONSTRAINT "invoices_amount" CHECK (amount >= 0),
 	CONSTRAINT "invoices_refund" CHECK ((kind = 'credit_note') = (subscription_id is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "reminders" (
+	"subject_id" uuid PRIMARY KEY NOT NULL,
+	"queued_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "orders" (
@@ -297,6 +324,7 @@ CREATE TABLE "subscriptions" (
 ALTER TABLE "gates" ADD CONSTRAINT "gates_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_subscription_id_subscriptions_id_fk" FOREIGN KEY ("subscription_id") REFERENCES "public"."subscriptions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_sessions" ADD CONSTRAINT "member_sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "challenges" ADD CONSTRAINT "challenges_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "beneficiaries" ADD CONSTRAINT "beneficiaries_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_beneficiary_id_beneficiaries_id_fk" FOREIGN KEY ("beneficiary_id") REFERENCES "public"."beneficiaries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "closures" ADD CONSTRAINT "closures_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -335,6 +363,7 @@ CREATE INDEX "visits_by_hour" ON "visits" USING btree ("day","facility_id","hour
 CREATE INDEX "accounts_phone" ON "accounts" USING btree ("phone");--> statement-breakpoint
 CREATE UNIQUE INDEX "accounts_confirmed_phone" ON "accounts" USING btree ("phone") WHERE phone_confirmed;--> statement-breakpoint
 CREATE INDEX "member_sessions_account" ON "member_sessions" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "challenges_account" ON "challenges" USING btree ("account_id") WHERE account_id is not null;--> statement-breakpoint
 CREATE INDEX "beneficiaries_account" ON "beneficiaries" USING btree ("account_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "beneficiaries_one_self" ON "beneficiaries" USING btree ("account_id") WHERE relation = 'self';--> statement-breakpoint
 CREATE INDEX "beneficiaries_name" ON "beneficiaries" USING gin (search_name gin_trgm_ops);--> statement-breakpoint
