@@ -3,6 +3,7 @@ import {writeDate, writeInstant, writeWeekday, type DateStyle} from './dates';
 import {inLanguage, leftToRight} from './language';
 import {writeAmount, writeNumber} from './numbers';
 import type {CalendarDate} from '../rules/calendar';
+import {channelOf} from '../rules/sign-in';
 import type {Instant, Zone} from '../rules/time';
 import {readablePhone} from '../text/phone';
 
@@ -20,6 +21,11 @@ export function formatsIn(language: Language) {
       writeInstant(new Date(at).getTime(), zone, language, style),
     name: (text: Localized) => inLanguage(text, language),
     phone: (phone: string) => leftToRight(readablePhone(phone), language),
+    contact: (contact: string) =>
+      leftToRight(
+        channelOf(contact) === 'sms' ? readablePhone(contact) : contact,
+        language,
+      ),
     ltr: (text: string) => leftToRight(text, language),
     list: (items: readonly string[]) =>
       items.join(language === 'ar' ? '، ' : ', '),

@@ -1,0 +1,14 @@
+const settings = {
+  allowlist: ['DOUZ_SERVER_URL'],
+  allowUndefined: false,
+  quiet: true,
+};
+
+module.exports = {
+  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+  // zod is written with `export * as`, which the preset leaves alone.
+  plugins: ['@babel/plugin-transform-export-namespace-from'],
+  overrides: [
+    {test: './index.js', plugins: [['module:react-native-dotenv', settings]]},
+  ],
+};
