@@ -1,0 +1,34 @@
+import {Children, type ReactNode} from 'react';
+import {Text} from 'react-native';
+import {fontFamilyOf, type Weight} from '../../theme/typography';
+
+const ARABIC_RUN = /([\u0600-\u077f]+(?:\s+[\u0600-\u077f]+)*)/;
+const OPENS_WITH_NUMBER = /^[^a-z]*\d/i;
+const LEFT_TO_RIGHT_MARK = '\u200e';
+
+export function hasArabic(text: string): boolean {
+  return ARABIC_RUN.test(text);
+}
+
+/** Poppins has no Arabic, so a name in that script gets its own face. */
+export function withArabicRuns(children: ReactNode, weight: Weight): ReactNode {
+  const face = {fontFamily: fontFamilyOf('arabic', weight)};
+  return Children.map(children, child => {
+    if (typeof child !== 'string' || !hasArabic(child)) {
+      return child;
+    }
+    return child.split(ARABIC_RUN).map((run, place) => {
+      if (place % 2 === 1) {
+        return (
+          <Text key={place} style={face}>
+            {run}
+          </Text>
+        );
+      }
+      // Unmarked, a number after an Arabic name would jump in front of it.
+      return place > 0 && OPENS_WITH_NUMBER.test(run)
+        ? LEFT_TO_RIGHT_MARK + run
+        : run;
+    });
+  });
+}
