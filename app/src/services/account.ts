@@ -1,3 +1,4 @@
+import {parsed} from '@douz/domain/client/answers';
 import {
   accountSchema,
   type AccountChange,
@@ -9,7 +10,6 @@ import {challengeSchema, type CodeAnswer} from '@douz/domain/contracts/auth';
 import {personalDataSchema} from '@douz/domain/contracts/personal-data';
 import type {AxiosInstance} from 'axios';
 import {paths} from '../routes/paths';
-import {parsed} from './http/answers';
 
 export const accountService = (http: AxiosInstance) => ({
   read: () => parsed(accountSchema, http.get(paths.account.self)),

@@ -1,3 +1,4 @@
+import {parsed} from '@douz/domain/client/answers';
 import {
   challengeSchema,
   signedInSchema,
@@ -10,7 +11,6 @@ import {
 } from '@douz/domain/contracts/auth';
 import type {AxiosInstance} from 'axios';
 import {paths} from '../routes/paths';
-import {parsed} from './http/answers';
 
 export const authService = (http: AxiosInstance) => ({
   signUp: (account: NewAccount) =>

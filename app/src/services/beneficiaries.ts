@@ -1,3 +1,4 @@
+import {parsed} from '@douz/domain/client/answers';
 import {
   beneficiarySchema,
   type BeneficiaryChange,
@@ -6,7 +7,6 @@ import {
 } from '@douz/domain/contracts/beneficiaries';
 import type {AxiosInstance} from 'axios';
 import {paths} from '../routes/paths';
-import {parsed} from './http/answers';
 import {downloadBase64} from './http/downloads';
 
 const {all, one, photo} = paths.beneficiaries;

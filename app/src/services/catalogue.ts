@@ -1,3 +1,4 @@
+import {parsed} from '@douz/domain/client/answers';
 import {
   activitySchema,
   facilityOfferSchema,
@@ -6,7 +7,6 @@ import {
 } from '@douz/domain/contracts/catalogue';
 import type {AxiosInstance} from 'axios';
 import {paths} from '../routes/paths';
-import {parsed} from './http/answers';
 
 export const catalogueService = (http: AxiosInstance) => ({
   activities: () =>

@@ -1,7 +1,7 @@
+import {parsed} from '@douz/domain/client/answers';
 import {invoiceSchema} from '@douz/domain/contracts/invoices';
 import type {AxiosInstance} from 'axios';
 import {paths} from '../routes/paths';
-import {parsed} from './http/answers';
 import {downloadFile} from './http/downloads';
 
 export const invoiceService = (http: AxiosInstance) => ({

@@ -1,7 +1,7 @@
+import {parsed} from '@douz/domain/client/answers';
 import {networkSchema} from '@douz/domain/contracts/network';
 import type {AxiosInstance} from 'axios';
 import {paths} from '../routes/paths';
-import {parsed} from './http/answers';
 
 export const networkService = (http: AxiosInstance) => ({
   describe: () => parsed(networkSchema, http.get(paths.network)),

@@ -1,3 +1,4 @@
+import {parsed} from '@douz/domain/client/answers';
 import {
   orderSchema,
   quoteSchema,
@@ -5,7 +6,6 @@ import {
 } from '@douz/domain/contracts/orders';
 import type {AxiosInstance} from 'axios';
 import {paths} from '../routes/paths';
-import {parsed} from './http/answers';
 
 export const orderService = (http: AxiosInstance) => ({
   quote: (basket: Basket) =>

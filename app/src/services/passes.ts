@@ -1,8 +1,8 @@
+import {parsed} from '@douz/domain/client/answers';
 import {passBatchSchema} from '@douz/domain/contracts/access';
 import {MOST_PASSES} from '@douz/domain/rules/passes';
 import type {AxiosInstance} from 'axios';
 import {paths} from '../routes/paths';
-import {parsed} from './http/answers';
 
 export const passService = (http: AxiosInstance) => ({
   fetchBatch: () =>

@@ -1,3 +1,4 @@
+import {parsed} from '@douz/domain/client/answers';
 import {
   orderSchema,
   type NewOrder,
@@ -6,7 +7,6 @@ import {
 } from '@douz/domain/contracts/orders';
 import type {AxiosInstance} from 'axios';
 import {paths} from '../routes/paths';
-import {parsed} from './http/answers';
 import {orderService} from './orders';
 
 export interface PaymentGateway {

@@ -1,3 +1,4 @@
+import {parsed} from '@douz/domain/client/answers';
 import {
   subscriptionRecordSchema,
   subscriptionSchema,
@@ -5,7 +6,6 @@ import {
 } from '@douz/domain/contracts/subscriptions';
 import type {AxiosInstance} from 'axios';
 import {paths} from '../routes/paths';
-import {parsed} from './http/answers';
 
 export const subscriptionService = (http: AxiosInstance) => ({
   list: () =>

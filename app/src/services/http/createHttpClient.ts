@@ -1,4 +1,6 @@
+import {failureOf} from '@douz/domain/client/answers';
 import {SERVER_TIME_HEADER} from '@douz/domain/contracts/network';
+import {memberFailures} from '@douz/domain/failures/member';
 import {SECOND, type Instant} from '@douz/domain/rules/time';
 import axios, {
   type AxiosAdapter,
@@ -6,11 +8,11 @@ import axios, {
   type AxiosResponse,
   type InternalAxiosRequestConfig,
 } from 'axios';
-import i18next from 'i18next';
 import {getDevice} from '../../device/DeviceProvider';
+import {i18n} from '../../i18n/i18n';
 import {noteServerTime} from '../../store/clock';
 import {noteServerAnswers} from '../../store/connection';
-import {toApiError} from './ApiError';
+import {ApiError} from './ApiError';
 import {bearer, fail} from './session';
 
 declare module 'axios' {
@@ -24,7 +26,7 @@ const TIMEOUT = 15 * SECOND;
 
 function prepare(request: InternalAxiosRequestConfig) {
   request.headers.set('Authorization', bearer());
-  request.headers.set('Accept-Language', i18next.language);
+  request.headers.set('Accept-Language', i18n.language);
   request.sentAt = getDevice().clock.wallTime();
   return request;
 }
@@ -51,7 +53,8 @@ function reject(cause: unknown): never {
   if (cause.response) {
     readServerTime(cause.response);
   }
-  fail(toApiError(cause), cause.config?.headers.get('Authorization'));
+  const {code, details} = failureOf(cause, memberFailures);
+  fail(new ApiError(code, details), cause.config?.headers.get('Authorization'));
 }
 
 export function createHttpClient(settings: {

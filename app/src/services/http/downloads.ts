@@ -1,8 +1,9 @@
+import {codeForStatus} from '@douz/domain/client/answers';
 import type {AxiosInstance} from 'axios';
 import {fromByteArray} from 'base64-js';
 import {getDevice} from '../../device/DeviceProvider';
 import {DownloadError, type CachedFile} from '../../device/storage';
-import {ApiError, errorForStatus} from './ApiError';
+import {ApiError} from './ApiError';
 import {bearer, fail} from './session';
 
 export async function downloadBase64(
@@ -32,7 +33,7 @@ export async function downloadFile(
       throw cause;
     }
     fail(
-      cause.status ? errorForStatus(cause.status) : new ApiError('offline'),
+      new ApiError(cause.status ? codeForStatus(cause.status) : 'offline'),
       sentBearer,
     );
   }

@@ -4,9 +4,11 @@ import {useFamilyPhotos} from '../hooks/beneficiaries';
 import {useActivities, useFacilities} from '../hooks/catalogue';
 import {useInvoices} from '../hooks/invoices';
 import {useNetwork} from '../hooks/network';
+import {usePassSync} from '../hooks/passes';
 import {useSubscriptions} from '../hooks/subscriptions';
 
 function FamilyData() {
+  usePassSync();
   useSubscriptions();
   useAccount();
   useFamilyPhotos();
