@@ -1,4 +1,4 @@
-import type {Promotion} from '@douz/domain/contracts/catalogue';
+import type {Facility, Promotion} from '@douz/domain/contracts/catalogue';
 import {isRunning} from '@douz/domain/rules/promotions';
 import {MINUTE} from '@douz/domain/rules/time';
 import {useQuery} from '@tanstack/react-query';
@@ -21,6 +21,16 @@ export function useActivities() {
     queryFn: catalogue.activities,
     ...SPARINGLY,
   });
+}
+
+/** A facility's activities, and the one to show: the preferred, else its main one. */
+export function useActivitiesAt(facility: Facility, preferredId?: string) {
+  const {data: known = []} = useActivities();
+  const activities = facility.activityIds.flatMap(id =>
+    known.filter(activity => activity.id === id),
+  );
+  const shown = activities.find(({id}) => id === preferredId) ?? activities[0];
+  return {activities, shown};
 }
 
 export function useFacilities() {

@@ -19,6 +19,7 @@ export const keys = {
   subscriptions: [SAVED, 'subscriptions'],
   subscription: (id: string) => [SAVED, 'subscriptions', id],
   invoices: [SAVED, 'invoices'],
+  position: ['position'],
   passes: ['passes'],
   quote: (basket: Basket) => ['quote', basket],
   hostedPage: (orderId: string) => ['hosted-page', orderId],

@@ -1,0 +1,90 @@
+import type {Promotion} from '@douz/domain/contracts/catalogue';
+import {useCallback, useDeferredValue, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyArt} from '../../../assets/empty/EmptyArt';
+import {Button} from '../../../components/Button/Button';
+import {SearchBox} from '../../../components/Field/SearchBox';
+import {ListScreen} from '../../../components/Screen/ListScreen';
+import type {FrameProps} from '../../../components/Screen/Screen';
+import {EmptyState} from '../../../components/State/EmptyState';
+import {QueryView} from '../../../components/State/QueryView';
+import {searchDirectory, type Listing} from '../../../models/directory';
+import {ActivityFilter} from './ActivityFilter';
+import {FacilityRow} from './FacilityRow';
+import {SortNotice} from './SortNotice';
+import {useDirectory} from './useDirectory';
+
+interface Props extends Pick<FrameProps, 'title' | 'heading' | 'backdrop'> {
+  /** Lists only its facilities, and preselects it in the one that is opened. */
+  promotion?: Promotion;
+}
+
+const idOf = (listing: Listing) => listing.facility.id;
+
+export function FacilityList({promotion, ...frame}: Props) {
+  const {t} = useTranslation();
+  const {facilities, position, directory, refresh} = useDirectory(promotion);
+  const [typed, setTyped] = useState('');
+  const [activityId, setActivityId] = useState<string>();
+  // The letter shows at once, and the rows follow.
+  const sought = useDeferredValue(typed);
+  const found = useMemo(
+    () => searchDirectory(directory, sought, activityId),
+    [directory, sought, activityId],
+  );
+
+  const promotionId = promotion?.id;
+  const renderRow = useCallback(
+    ({item}: {item: Listing}) => (
+      <FacilityRow listing={item} {...{promotionId, activityId}} />
+    ),
+    [promotionId, activityId],
+  );
+
+  function showAll() {
+    setTyped('');
+    setActivityId(undefined);
+  }
+
+  const emptiness = directory.length > 0 ? 'noMatch' : 'none';
+  return (
+    <ListScreen
+      {...frame}
+      pinned={
+        <>
+          <SearchBox
+            label={t('facilities.search')}
+            value={typed}
+            onChangeText={setTyped}
+          />
+          <ActivityFilter value={activityId} onChange={setActivityId} />
+        </>
+      }
+      onRefresh={refresh}
+      data={found}
+      keyExtractor={idOf}
+      renderItem={renderRow}
+      ListHeaderComponent={
+        found.length > 0 ? (
+          <SortNotice position={position} count={found.length} />
+        ) : null
+      }
+      ListEmptyComponent={
+        <QueryView query={facilities}>
+          {() => (
+            <EmptyState
+              art={<EmptyArt name="search" />}
+              title={t(`facilities.${emptiness}.title`)}
+              message={t(`facilities.${emptiness}.message`)}>
+              <Button
+                variant="secondary"
+                label={t(`facilities.${emptiness}.action`)}
+                onPress={emptiness === 'none' ? refresh : showAll}
+              />
+            </EmptyState>
+          )}
+        </QueryView>
+      }
+    />
+  );
+}
