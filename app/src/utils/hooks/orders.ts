@@ -9,6 +9,7 @@ import {
   type QueryClient,
 } from '@tanstack/react-query';
 import {useCallback} from 'react';
+import {isUnanswered} from '../../services/http/ApiError';
 import {keys} from '../query/keys';
 import {putInList, refresh} from '../query/refresh';
 import {useNow} from './clock';
@@ -25,6 +26,13 @@ function noteChange(client: QueryClient, order: Order): void {
   refresh(client, keys.orders, keys.subscriptions, keys.offers);
   if (order.status === 'paid') {
     refresh(client, keys.passes, keys.invoices);
+  }
+}
+
+/** A refusal shows that the app's idea of seats or orders is out of date. */
+function noteRefusal(client: QueryClient, error: unknown): void {
+  if (!isUnanswered(error)) {
+    refresh(client, keys.orders, keys.subscriptions, keys.offers, keys.network);
   }
 }
 
@@ -66,11 +74,20 @@ export function useOrder(id: string) {
 
 export function useQuote(basket: Basket) {
   const {orders} = useServices();
+  const client = useQueryClient();
   return useQuery({
     queryKey: keys.quote(basket),
-    queryFn: () => orders.quote(basket),
+    queryFn: () =>
+      orders.quote(basket).catch((error: unknown) => {
+        noteRefusal(client, error);
+        throw error;
+      }),
     placeholderData: keepPreviousData,
   });
+}
+
+export function useTrialQuote() {
+  return useMutation({mutationFn: useServices().orders.quote});
 }
 
 function useOrderMutation<Input>(send: (input: Input) => Promise<Order>) {
@@ -81,6 +98,7 @@ function useOrderMutation<Input>(send: (input: Input) => Promise<Order>) {
       client.setQueryData(keys.order(order.id), order);
       noteChange(client, order);
     },
+    onError: error => noteRefusal(client, error),
   });
 }
 
