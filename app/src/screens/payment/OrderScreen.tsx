@@ -1,0 +1,54 @@
+import type {Order} from '@douz/domain/contracts/orders';
+import {isUnpaid} from '@douz/domain/rules/orders';
+import {SECOND} from '@douz/domain/rules/time';
+import {useTranslation} from 'react-i18next';
+import {ScrollScreen} from '../../components/Screen/ScrollScreen';
+import {QueryView} from '../../components/State/QueryView';
+import type {ScreenProps} from '../../navigation/params';
+import {useNow} from '../../utils/hooks/clock';
+import {orderAt, useOrder} from '../../utils/hooks/orders';
+import {useEndOfPayment, usePaymentWatch} from '../../utils/hooks/payment';
+import {PaymentCode} from './code/PaymentCode';
+import {CardPending} from './outcome/CardPending';
+import {Failure} from './outcome/Failure';
+import {Success} from './outcome/Success';
+
+function UnpaidOrder({order, returned}: {order: Order; returned: boolean}) {
+  const watch = usePaymentWatch(order);
+  // Offline, the deadline passes without a word from the server.
+  const present = orderAt(order, useNow(SECOND));
+  const code = order.fatourati?.reference ?? order.paymentCode;
+
+  if (present.status === 'expired') {
+    return <Failure order={present} />;
+  }
+  return code ? (
+    <PaymentCode {...{order, code}} />
+  ) : (
+    <CardPending {...{order, returned, watch}} />
+  );
+}
+
+export function OrderScreen({route}: ScreenProps<'Order'>) {
+  const {orderId, returned = false} = route.params;
+  const {t} = useTranslation();
+  const query = useOrder(orderId);
+  const order = query.data;
+  useEndOfPayment(order !== undefined && !isUnpaid(order.status));
+
+  if (!order) {
+    return (
+      <ScrollScreen title={t('payment.title')}>
+        <QueryView query={query}>{() => null}</QueryView>
+      </ScrollScreen>
+    );
+  }
+  if (isUnpaid(order.status)) {
+    return <UnpaidOrder key={orderId} {...{order, returned}} />;
+  }
+  return order.status === 'paid' ? (
+    <Success order={order} />
+  ) : (
+    <Failure order={order} />
+  );
+}
