@@ -1,82 +1,98 @@
+import {availableParallelism} from 'node:os';
 import * as z from 'zod';
+import {parseVariables} from './variables';
+import {
+  addressOf,
+  ipRange,
+  listOf,
+  secretOf,
+  secureAddress,
+  signingKeys,
+  timeZone,
+  wholeNumber,
+} from './values';
 
-const address = z.url({protocol: /^https?$/});
+// With more, the default pools would pass PostgreSQL's default of 100 connections.
+const MOST_DEFAULT_PROCESSES = 8;
 
-const signingKeys = z.string().transform(list =>
-  list.split(',').map(entry => {
-    const [id, seed = ''] = entry.trim().split(':');
-    return {id: Number(id), seed: Buffer.from(seed, 'base64')};
-  }),
-);
+const text = z.string();
+const port = wholeNumber(1, 65535);
+const email = text.pipe(z.email('must be an e-mail address'));
+const processorSecret = secretOf(12, 'ask CMI for a longer one');
+const percent = 'must be a number from 0 to 100';
 
-const schema = z.object({
-  databaseUrl: z.url(),
-  publicUrl: address.transform(url => url.replace(/\/+$/, '')),
-  timeZone: z.string().default('Africa/Casablanca'),
+/** A field's variable is its path in capitals: `seller.taxId` is SELLER_TAX_ID. */
+export const settingsSchema = z.object({
+  databaseUrl: addressOf('postgres', 'postgresql'),
+  databasePoolSize: wholeNumber(2, 100).default(8),
+  publicUrl: secureAddress.transform(url => url.replace(/\/+$/, '')),
+  host: text.default('127.0.0.1'),
+  port: port.default(3000),
+  processes: wholeNumber(1, 256).default(() =>
+    Math.min(availableParallelism(), MOST_DEFAULT_PROCESSES),
+  ),
+  trustedProxies: listOf(ipRange).default([]),
+  /** Other web origins that may call the API and frame the payment pages. */
+  allowedOrigins: listOf(
+    secureAddress.transform(url => new URL(url).origin),
+  ).default([]),
+  logLevel: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
+  metrics: z.object({port, host: text.default('127.0.0.1')}).optional(),
+  scheduledJobs: z.stringbool('must be true or false').default(true),
+  timeZone: timeZone.default('Africa/Casablanca'),
   /** The first signs; all of them verify. */
   passSigningKeys: signingKeys,
-  vatPercent: z.coerce.number().min(0).max(100).default(20),
+  hashSecret: secretOf(32),
+  vatPercent: z.coerce
+    .number(percent)
+    .min(0, percent)
+    .max(100, percent)
+    .default(20),
   seller: z.object({
-    name: z.string(),
-    address: z.string(),
-    email: z.email(),
-    ice: z.string().regex(/^\d{15}$/),
-    taxId: z.string(),
-    professionalTax: z.string(),
+    name: text,
+    address: text,
+    email,
+    ice: text.regex(/^\d{15}$/, 'must be 15 digits'),
+    taxId: text,
+    professionalTax: text,
   }),
+  smtpUrl: addressOf('smtp', 'smtps'),
+  mailFrom: email.optional(),
+  kannel: z
+    .object({
+      url: addressOf('https', 'http'),
+      username: text,
+      password: text,
+      from: text,
+    })
+    .optional(),
   cmi: z
-    .object({gatewayUrl: address, clientId: z.string(), storeKey: z.string()})
+    .object({
+      gatewayUrl: secureAddress,
+      clientId: text,
+      storeKey: processorSecret,
+    })
     .optional(),
   fatourati: z
     .object({
-      tokenUrl: address,
-      baseUrl: address,
-      apiVersion: z.string(),
-      clientId: z.string(),
-      clientSecret: z.string(),
-      merchantCode: z.string(),
-      store: z.string(),
-      cashierId: z.string(),
-      apiKey: z.string(),
+      tokenUrl: secureAddress,
+      baseUrl: secureAddress,
+      apiVersion: text,
+      clientId: text,
+      clientSecret: processorSecret,
+      merchantCode: text,
+      store: text,
+      cashierId: text,
+      apiKey: processorSecret,
       signature: z.enum(['sha256', 'hmac-sha256']),
     })
     .optional(),
 });
 
-export type Settings = z.infer<typeof schema>;
+export type Settings = z.infer<typeof settingsSchema>;
 export const SETTINGS = Symbol('settings');
 
+/** Throws a `SettingsError` that lists every fault. */
 export function readSettings(env: NodeJS.ProcessEnv): Settings {
-  return schema.parse({
-    databaseUrl: env.DATABASE_URL,
-    publicUrl: env.PUBLIC_URL,
-    timeZone: env.TIME_ZONE,
-    passSigningKeys: env.PASS_SIGNING_KEYS,
-    vatPercent: env.VAT_PERCENT,
-    seller: {
-      name: env.SELLER_NAME,
-      address: env.SELLER_ADDRESS,
-      email: env.SELLER_EMAIL,
-      ice: env.SELLER_ICE,
-      taxId: env.SELLER_TAX_ID,
-      professionalTax: env.SELLER_PROFESSIONAL_TAX,
-    },
-    cmi: env.CMI_GATEWAY_URL && {
-      gatewayUrl: env.CMI_GATEWAY_URL,
-      clientId: env.CMI_CLIENT_ID,
-      storeKey: env.CMI_STORE_KEY,
-    },
-    fatourati: env.FATOURATI_BASE_URL && {
-      tokenUrl: env.FATOURATI_TOKEN_URL,
-      baseUrl: env.FATOURATI_BASE_URL,
-      apiVersion: env.FATOURATI_API_VERSION,
-      clientId: env.FATOURATI_CLIENT_ID,
-      clientSecret: env.FATOURATI_CLIENT_SECRET,
-      merchantCode: env.FATOURATI_MERCHANT_CODE,
-      store: env.FATOURATI_STORE,
-      cashierId: env.FATOURATI_CASHIER_ID,
-      apiKey: env.FATOURATI_API_KEY,
-      signature: env.FATOURATI_SIGNATURE,
-    },
-  });
+  return parseVariables(settingsSchema, env);
 }
