@@ -4,13 +4,14 @@ import {
 } from '@douz/domain/rules/sign-in';
 import {MINUTE, type Instant} from '@douz/domain/rules/time';
 import {Injectable} from '@nestjs/common';
-import {and, eq, isNull, sql} from 'drizzle-orm';
+import {and, eq, isNull, lte, ne, sql} from 'drizzle-orm';
 import {memberSessions} from '../accounts/accounts.tables';
 import {Database, type Queryable} from '../database/database';
+import {Scheduled} from '../jobs/on-job';
 import type {StaffCaller} from '../staff/staff-caller';
 import {staff, staffSessions} from '../staff/staff.tables';
 import {NetworkClock} from '../time/network-clock';
-import {drawSecret, fingerprintOf} from './bearer-secrets';
+import {drawSecret, fingerprintOf, isSecretOf} from './bearer-secrets';
 
 const KINDS = {
   member: {table: memberSessions, lifetime: MEMBER_SESSION_LIFETIME},
@@ -76,6 +77,46 @@ export class SessionsService {
     return row && (await this.extend('staff', row.session))
       ? row.caller
       : undefined;
+  }
+
+  async isOpen(token: string): Promise<boolean> {
+    return Boolean(
+      isSecretOf('staff', token)
+        ? await this.staffOf(token)
+        : await this.accountIdOf(token),
+    );
+  }
+
+  async close(token: string): Promise<void> {
+    const {table} = KINDS[isSecretOf('staff', token) ? 'staff' : 'member'];
+    await this.db
+      .delete(table)
+      .where(eq(table.fingerprint, fingerprintOf(token)));
+  }
+
+  /** Signs a member out everywhere but where `keptToken` is used. */
+  async closeOthers(
+    db: Queryable,
+    accountId: string,
+    keptToken: string,
+  ): Promise<void> {
+    await db
+      .delete(memberSessions)
+      .where(
+        and(
+          eq(memberSessions.accountId, accountId),
+          ne(memberSessions.fingerprint, fingerprintOf(keptToken)),
+        ),
+      );
+  }
+
+  @Scheduled('forget_lapsed_sessions', 30)
+  async forgetLapsed(): Promise<void> {
+    for (const {table, lifetime} of Object.values(KINDS)) {
+      await this.db
+        .delete(table)
+        .where(lte(table.lastUsedAt, this.clock.now() - lifetime));
+    }
   }
 
   private rowFor(token: string) {
