@@ -1,0 +1,55 @@
+import {once} from 'node:events';
+import {createServer} from 'node:http';
+import type {AddressInfo} from 'node:net';
+import {LOOPBACK} from '../server/loopback';
+import type {Mailbox} from './message';
+
+const USERNAME = 'douz';
+const PASSWORD = 'sendsms-stand-in';
+const LONGEST_TEXT = 70;
+
+function sendSms(
+  mailbox: Mailbox,
+  {pathname, searchParams}: URL,
+): [number, string] {
+  const {username, password, to, text, coding, charset} =
+    Object.fromEntries(searchParams);
+  if (pathname !== '/cgi-bin/sendsms') {
+    return [404, 'Unknown request'];
+  }
+  if (username !== USERNAME || password !== PASSWORD) {
+    return [403, 'Authorization failed'];
+  }
+  if (!to || !text) {
+    return [400, 'Missing receiver or text'];
+  }
+  if (mailbox.isDown) {
+    return [503, 'Try again later'];
+  }
+  // Like Kannel, it garbles and cuts a text and still answers 202.
+  const sent =
+    coding === '2' && charset === 'UTF-8'
+      ? text.slice(0, LONGEST_TEXT)
+      : text.replace(/[^ -~]/g, '?');
+  mailbox.messages.push({channel: 'sms', to, text: sent, attachments: []});
+  return [202, '0: Accepted for delivery'];
+}
+
+export async function startKannel(mailbox: Mailbox) {
+  const server = createServer((request, response) => {
+    const url = new URL(request.url ?? '', `http://${LOOPBACK}`);
+    const [status, words] = sendSms(mailbox, url);
+    response.writeHead(status).end(words);
+  }).listen(0, LOOPBACK);
+  await once(server, 'listening');
+  const {port} = server.address() as AddressInfo;
+  return {
+    env: {
+      KANNEL_URL: `http://${LOOPBACK}:${port}`,
+      KANNEL_USERNAME: USERNAME,
+      KANNEL_PASSWORD: PASSWORD,
+      KANNEL_FROM: 'Douz',
+    },
+    stop: () => once(server.close(), 'close'),
+  };
+}
