@@ -1,22 +1,24 @@
 import 'reflect-metadata';
-import {SERVER_TIME_HEADER} from '@douz/domain/contracts/network';
-import {toIso} from '@douz/domain/rules/time';
 import {Module} from '@nestjs/common';
 import {NestFactory} from '@nestjs/core';
-import {
-  FastifyAdapter,
-  type NestFastifyApplication,
-} from '@nestjs/platform-fastify';
+import type {NestFastifyApplication} from '@nestjs/platform-fastify';
 import {AccessModule} from './access/access.module';
 import {AccountsModule} from './accounts/accounts.module';
 import {BeneficiariesModule} from './beneficiaries/beneficiaries.module';
 import {CatalogueModule} from './catalogue/catalogue.module';
 import {CoreModule} from './core.module';
+import {createAdapter} from './http/adapter';
+import {applyBodyLimits} from './http/bodies';
+import {bearerOf} from './http/caller';
+import {consolePages} from './http/console-pages';
 import {FailureFilter} from './http/failure.filter';
 import {InputPipe} from './http/input.pipe';
+import {publishOpenApi} from './http/openapi';
 import {InvoicesModule} from './invoices/invoices.module';
+import {openLog} from './monitoring/log';
 import {OrdersModule} from './orders/orders.module';
 import {PaymentsModule} from './payments/payments.module';
+import {SessionsService} from './secrets/sessions.service';
 import type {Settings} from './settings/settings';
 import {StaffModule} from './staff/staff.module';
 import {SubscriptionsModule} from './subscriptions/subscriptions.module';
@@ -42,16 +44,19 @@ export async function createServer(
   settings: Settings,
   clock: Clock,
 ): Promise<NestFastifyApplication> {
-  const adapter = new FastifyAdapter({logger: {level: 'warn'}});
-  adapter.getInstance().addHook('onSend', (_request, reply, payload, done) => {
-    reply.header(SERVER_TIME_HEADER, toIso(clock.now()));
-    done(null, payload);
-  });
+  const log = openLog(settings.logLevel);
+  const adapter = createAdapter(settings, clock, log);
   const server = await NestFactory.create<NestFastifyApplication>(
-    {module: ServerModule, imports: [CoreModule.with(settings, clock)]},
+    {module: ServerModule, imports: [CoreModule.with(settings, clock, log)]},
     adapter,
-    {logger: ['error', 'warn'], abortOnError: false},
+    {logger: ['error', 'warn'], abortOnError: false, bodyParser: false},
   );
+  const sessions = server.get(SessionsService);
+  applyBodyLimits(adapter.getInstance(), request =>
+    sessions.isOpen(bearerOf(request)),
+  );
+  publishOpenApi(server, settings.publicUrl);
+  adapter.getInstance().register(consolePages);
   return server
     .useGlobalPipes(new InputPipe())
     .useGlobalFilters(new FailureFilter());

@@ -1,10 +1,12 @@
+import {Socket} from 'node:net';
+import {SECOND} from '@douz/domain/rules/time';
 import {
   drizzle,
   NodePgDatabase,
   type NodePgQueryResultHKT,
 } from 'drizzle-orm/node-postgres';
 import type {PgDatabase} from 'drizzle-orm/pg-core';
-import {Pool, type Client} from 'pg';
+import {Client, Pool, type PoolClient, type PoolConfig} from 'pg';
 
 export {NodePgDatabase as Database};
 
@@ -14,11 +16,23 @@ export type Transaction = Parameters<
   Parameters<NodePgDatabase['transaction']>[0]
 >[0];
 
-export function openPool(url: string): Pool {
+/** Under the app's 15 s timeout, so that a caller hears 503 and not nothing. */
+export const LONGEST_SILENCE = 10 * SECOND;
+
+export function openPool(url: string, config: PoolConfig = {}): Pool {
   const pool = new Pool({
     connectionString: url,
-    connectionTimeoutMillis: 5000,
-    lock_timeout: 5000,
+    application_name: 'douz',
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 30 * SECOND,
+    // Prepared statements live as long as their connection.
+    idleTimeoutMillis: 60 * SECOND,
+    connectionTimeoutMillis: 5 * SECOND,
+    lock_timeout: 5 * SECOND,
+    statement_timeout: 8 * SECOND,
+    // Frees the locks of a process that vanished without closing its connection.
+    idle_in_transaction_session_timeout: 30 * SECOND,
+    ...config,
   });
   // A lost connection fails its own query. Unheard, it would end the process.
   pool.on('error', () => {});
@@ -26,6 +40,42 @@ export function openPool(url: string): Pool {
   return pool;
 }
 
-export function databaseOn(client: Pool | Client): NodePgDatabase {
-  return drizzle({client, casing: 'snake_case'});
+function socketOf(client: PoolClient): Socket | undefined {
+  const stream = client instanceof Client && client.connection.stream;
+  return stream instanceof Socket ? stream : undefined;
+}
+
+/**
+ * Drops a connection that hangs while in use. pg's `query_timeout` would hand
+ * it to the next caller with its transaction still open.
+ */
+export function droppingSilent(pool: Pool, after = LONGEST_SILENCE): Pool {
+  return pool
+    .on('connect', client => {
+      const socket = socketOf(client);
+      socket?.on('timeout', () => socket.destroy());
+    })
+    .on('acquire', client => socketOf(client)?.setTimeout(after))
+    .on('release', (_error, client) => socketOf(client)?.setTimeout(0));
+}
+
+const byConnection = new WeakMap<PoolClient, NodePgDatabase>();
+
+export function databaseOn(client: Pool | PoolClient | Client): NodePgDatabase {
+  const db = drizzle({client, casing: 'snake_case'});
+  if (client instanceof Pool) {
+    // Drizzle never releases a connection whose BEGIN fails, so a few outages
+    // would empty the pool for good.
+    db.transaction = async (work, config) => {
+      const connection = await client.connect();
+      try {
+        const own = byConnection.get(connection) ?? databaseOn(connection);
+        byConnection.set(connection, own);
+        return await own.transaction(work, config);
+      } finally {
+        connection.release();
+      }
+    };
+  }
+  return db;
 }
