@@ -1,11 +1,13 @@
 import type {ScanVerdict} from '@douz/domain/contracts/access';
 import type {Channel} from '@douz/domain/contracts/network';
+import type {Order} from '@douz/domain/contracts/orders';
 import type {Instant} from '@douz/domain/rules/time';
 import type {AxiosInstance} from 'axios';
 
 export interface Delivery {
   channel: Channel;
   to: string;
+  subject?: string;
   text: string;
 }
 
@@ -23,5 +25,5 @@ export interface Backstage {
   scan(facilityId: string, token: string): Promise<ScanVerdict>;
 }
 
-/** Goes through a hosted payment page as the payer would. */
-export type CardPayer = (hostedPageUrl: string) => Promise<void>;
+/** Has the card processor approve an order. */
+export type CardPayer = (order: Pick<Order, 'id' | 'total'>) => Promise<void>;

@@ -57,6 +57,15 @@ export function actAsMember(backstage: Backstage, token: string) {
 
 export type Member = ReturnType<typeof actAsMember>;
 
+/** The token of a new session. */
+export async function logIn(
+  {http}: Backstage,
+  {email, password}: {email: string; password: string},
+): Promise<string> {
+  const credentials = {identifier: email, password};
+  return (await http.post<SignedIn>('/auth/login', credentials)).data.token;
+}
+
 export async function signUp(
   backstage: Backstage,
   details: NewAccount,

@@ -49,8 +49,7 @@ export function createMemoryApi(options: MemoryApiOptions = {}) {
     inWorld(world => followPage(world, orderId, event));
   }
 
-  const payByCard: CardPayer = async url =>
-    onHostedPage(new URL(url).searchParams.get('order') ?? '', 'approved');
+  const payByCard: CardPayer = async ({id}) => onHostedPage(id, 'approved');
 
   const backstage: Backstage = {
     http: axios.create({baseURL, adapter}),

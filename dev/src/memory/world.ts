@@ -1,6 +1,5 @@
 import {found} from '@douz/domain/failures/refusal';
-import {periodFrom, type CalendarDate} from '@douz/domain/rules/calendar';
-import {bandFor} from '@douz/domain/rules/rates';
+import type {CalendarDate} from '@douz/domain/rules/calendar';
 import {dateAt, type Instant, type Zone} from '@douz/domain/rules/time';
 import {sampleNetwork, type SampleNetwork} from '../sample/network';
 import type {OnSiteMember} from '../sample/on-site-members';
@@ -39,20 +38,14 @@ export function ownedBy<Row extends {accountId: string | null}>(
 }
 
 function registrationOf(member: OnSiteMember): SubscriptionRow {
-  const {reference, fullName, birthDate, plan, slotIds, startDate} = member;
-  const band = found(bandFor(plan.priceBands, birthDate, startDate));
+  const {fullName, birthDate, facilityId, ...terms} = member;
   return {
+    ...terms,
     id: newId(),
-    reference,
     accountId: null,
     beneficiaryId: newId(),
-    planId: plan.id,
-    slotIds,
     status: 'active',
-    ...periodFrom(startDate, plan.durationMonths),
-    price: band.price,
-    band,
-    pricedOn: startDate,
+    price: terms.band.price,
     orderId: null,
     renewedFromId: null,
     onSite: {fullName, birthDate},

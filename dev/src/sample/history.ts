@@ -2,7 +2,6 @@
 // seats, invoices and visits are what the backend itself made of them.
 import type {Basket} from '@douz/domain/contracts/orders';
 import type {Subscription} from '@douz/domain/contracts/subscriptions';
-import {found} from '@douz/domain/failures/refusal';
 import {
   plusDays,
   plusMonths,
@@ -100,7 +99,7 @@ export async function playHistory(
         const order = await household.member.order(basket, purchase.method);
         await (order.paymentCode
           ? backstage.takeCash(order.facility.id, order.paymentCode)
-          : payByCard(found(order.hostedPageUrl)));
+          : payByCard(order));
         household.subscriptions = await household.member.subscriptions();
       }
     }

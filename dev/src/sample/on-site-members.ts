@@ -1,39 +1,47 @@
-import {plusDays, type CalendarDate} from '@douz/domain/rules/calendar';
-import type {Identity} from '@douz/domain/rules/people';
-import {nth} from './ids';
+import {found} from '@douz/domain/failures/refusal';
+import {
+  periodFrom,
+  plusDays,
+  type CalendarDate,
+  type Period,
+} from '@douz/domain/rules/calendar';
+import type {Identity, PaidRate} from '@douz/domain/rules/people';
+import {bandFor} from '@douz/domain/rules/rates';
 import {unlinkedRegistration} from './logins';
+import {inventedName} from './names';
 import {samplePlan, type SamplePlan} from './plans';
 import {programmes} from './sports';
 import {facilityIds, hasRoundPrices, venues, type Venue} from './venues';
 
 /** Someone who registered at a counter before the network had the app. */
-export interface OnSiteMember extends Identity {
+export interface OnSiteMember extends Identity, Period, PaidRate {
   reference: string;
-  plan: SamplePlan;
+  facilityId: string;
+  planId: string;
   slotIds: string[];
-  startDate: CalendarDate;
 }
+
+type Enrolment = Identity &
+  Pick<OnSiteMember, 'reference' | 'slotIds' | 'startDate'> & {
+    plan: SamplePlan;
+  };
 
 const CROWDED_VENUES = 7;
 
-const NAMES = [
-  {
-    given: ['Hamza', 'Khadija', 'Mehdi', 'Imane', 'Othmane', 'Sanaa', 'Réda'],
-    family: ['Tazi', 'El Fassi', 'Ouazzani', 'Chraïbi', 'Aït Lahcen'],
-  },
-  {
-    given: ['يوسف', 'مريم', 'أنس', 'هاجر', 'إلياس', 'زينب', 'عمر'],
-    family: ['العلمي', 'الإدريسي', 'بنجلون', 'الصقلي', 'أمزيان'],
-  },
-] as const;
-
-function inventedName(index: number): string {
-  const {given, family} = nth(NAMES, index);
-  return `${nth(given, index)} ${nth(family, index)}`;
+function withTerms({plan, ...enrolment}: Enrolment): OnSiteMember {
+  const {birthDate, startDate} = enrolment;
+  return {
+    ...enrolment,
+    ...periodFrom(startDate, plan.durationMonths),
+    facilityId: plan.facilityId,
+    planId: plan.id,
+    band: found(bandFor(plan.priceBands, birthDate, startDate)),
+    pricedOn: startDate,
+  };
 }
 
 /** Fills the last slot of the venue's first class, and all but one seat of the slot before. */
-function crowdAt(venue: Venue, today: CalendarDate): OnSiteMember[] {
+function crowdAt(venue: Venue, today: CalendarDate): Enrolment[] {
   const [sport] = venue.sports;
   const plan = samplePlan(venue.facility.id, sport, 12);
   const lastFirst = plan.slots.map(slot => slot.id).reverse();
@@ -69,5 +77,5 @@ export function onSiteMembers(today: CalendarDate): OnSiteMember[] {
       .filter(venue => !hasRoundPrices(venue.facility.id))
       .slice(0, CROWDED_VENUES)
       .flatMap(venue => crowdAt(venue, today)),
-  ];
+  ].map(withTerms);
 }
