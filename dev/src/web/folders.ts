@@ -1,0 +1,6 @@
+import {fileURLToPath} from 'node:url';
+
+export const fromRoot = (path: string) =>
+  fileURLToPath(new URL(`../../../${path}`, import.meta.url));
+
+export const BUNDLE_FOLDER = fromRoot('dev/dist');

@@ -1,0 +1,116 @@
+import {fileURLToPath} from 'node:url';
+import HtmlWebpackPlugin from 'html-webpack-plugin';
+import webpack, {type Configuration, type RuleSetRule} from 'webpack';
+import {ASSETS_PATH} from '../paths';
+import {BUNDLE_FOLDER, fromRoot} from './folders';
+
+type Entry = 'in-memory' | 'on-server';
+type Mode = 'development' | 'production';
+
+// Published with JSX, or with worklets that Babel must mark.
+const UNCOMPILED_PACKAGES = [
+  '@gorhom/bottom-sheet',
+  'react-native-css-interop',
+  'react-native-gesture-handler',
+  'react-native-qrcode-svg',
+  'react-native-reanimated',
+  'react-native-toast-message',
+  'react-native-worklets',
+];
+
+const scripts = (mode: Mode): RuleSetRule => ({
+  test: /\.[jt]sx?$/,
+  include: [
+    'app',
+    'dev',
+    'domain',
+    ...UNCOMPILED_PACKAGES.map(name => `node_modules/${name}`),
+  ].map(fromRoot),
+  loader: 'babel-loader',
+  options: {
+    configFile: false,
+    envName: mode,
+    sourceType: 'unambiguous',
+    presets: [
+      [
+        'module:@react-native/babel-preset',
+        {
+          dev: false,
+          disableImportExportTransform: true,
+          enableBabelRuntime: false,
+          unstable_transformProfile: 'hermes-stable',
+        },
+      ],
+      'nativewind/babel',
+    ],
+  },
+});
+
+const tailwind = {config: fromRoot('app/tailwind.config.js')};
+
+const styles: RuleSetRule[] = [
+  {test: /\.css$/, use: ['style-loader', 'css-loader']},
+  {
+    test: fromRoot('app/global.css'),
+    loader: 'postcss-loader',
+    options: {
+      postcssOptions: {config: false, plugins: [['tailwindcss', tailwind]]},
+    },
+  },
+];
+
+export function webpackConfig(entry: Entry, mode: Mode): Configuration {
+  return {
+    name: entry,
+    mode,
+    context: fromRoot('dev'),
+    entry: {app: `./src/browser/entries/${entry}.ts`},
+    output: {
+      path: BUNDLE_FOLDER,
+      clean: true,
+      publicPath: ASSETS_PATH,
+      filename: '[name].js',
+    },
+    cache: {
+      type: 'filesystem',
+      cacheDirectory: fromRoot('dev/.cache/webpack'),
+      buildDependencies: {config: [fileURLToPath(import.meta.url)]},
+    },
+    devtool: mode === 'development' && 'eval-cheap-source-map',
+    resolve: {
+      alias: {'react-native$': 'react-native-web'},
+      // Libraries ship `.web.js` builds. Our own sources have no such twins.
+      extensions: ['.web.js', '.js', '.ts', '.tsx', '.json'],
+    },
+    module: {
+      rules: [
+        {test: /\.js$/, resolve: {fullySpecified: false}},
+        {test: /\.png$/, type: 'asset'},
+        scripts(mode),
+        ...styles,
+      ],
+    },
+    optimization: {
+      splitChunks: {
+        cacheGroups: {
+          libraries: {
+            name: 'libraries',
+            test: /node_modules/,
+            chunks: 'initial',
+          },
+        },
+      },
+    },
+    plugins: [
+      new HtmlWebpackPlugin({template: './src/browser/index.html'}),
+      new webpack.DefinePlugin({
+        __DEV__: mode === 'development',
+        'process.env': JSON.stringify({NODE_ENV: mode}),
+      }),
+    ],
+    performance: false,
+    stats: 'errors-warnings',
+    infrastructureLogging: {level: 'warn'},
+    watchOptions: {aggregateTimeout: 300, ignored: /node_modules|\.cache/},
+  };
+}
