@@ -1,7 +1,8 @@
 import {Platform, View, type ViewProps} from 'react-native';
+import type {Direction} from './scripts';
 
 interface DirectedProps extends Omit<ViewProps, 'style'> {
-  direction: 'ltr' | 'rtl';
+  direction: Direction;
 }
 
 /** Lays its children out one way. Unlike I18nManager, this needs no restart. */

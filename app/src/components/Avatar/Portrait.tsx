@@ -1,8 +1,8 @@
 import {Image, View} from 'react-native';
 import {inkOf, tintOf, type Tone} from '@douz/domain/look/tones';
+import {hasArabic} from '../../i18n/scripts';
 import {useTheme} from '../../theme/useTheme';
 import {Text} from '../Text/Text';
-import {hasArabic} from '../Text/withArabicRuns';
 
 const TONES = ['violet', 'lime', 'sky', 'mauve', 'warning', 'success'] as const;
 

@@ -1,9 +1,9 @@
 import type {Ref} from 'react';
 import {TextInput, type TextInputProps, type TextStyle} from 'react-native';
+import {directionOfText, hasArabic} from '../../i18n/scripts';
 import {useLanguage} from '../../i18n/useLanguage';
 import {fontFamilyOf} from '../../theme/typography';
 import {useTheme} from '../../theme/useTheme';
-import {hasArabic} from '../Text/withArabicRuns';
 
 export interface BareInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -15,12 +15,13 @@ export interface BareInputProps extends TextInputProps {
 export function BareInput({ltr, ...input}: BareInputProps) {
   const {palette} = useTheme();
   const {direction, isRtl} = useLanguage();
-  const isArabic = isRtl || hasArabic(input.value ?? '');
+  const typed = input.value ?? '';
+  const isArabic = isRtl || hasArabic(typed);
   const style: TextStyle = {
     fontFamily: fontFamilyOf(isArabic ? 'arabic' : 'latin', 'medium'),
     // Unlike a Text, an input's sides do not swap in a right-to-left layout.
     textAlign: isRtl ? 'right' : 'left',
-    writingDirection: ltr ? 'ltr' : direction,
+    writingDirection: ltr ? 'ltr' : directionOfText(typed, direction),
   };
   return (
     <TextInput

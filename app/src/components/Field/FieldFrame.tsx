@@ -24,9 +24,9 @@ export function FieldFrame({label, hint, error, children}: Props) {
       : error && t(`fields.problems.${problemOf(error.message)}`);
   useAnnouncement(problem && t('fields.announcement', {label, problem}));
 
-  // The kept line takes the place of most of the page's gap.
+  // The kept line takes the place of half the page's gap.
   return (
-    <View className="-mb-3 gap-1">
+    <View className="-mb-2 gap-1">
       <Text aria-hidden variant="title">
         {label}
       </Text>

@@ -68,6 +68,7 @@ export function SheetPanel({
       aria-modal={open}
       aria-hidden={!open}
       aria-label={title}
+      onAccessibilityEscape={onClose}
       className="absolute inset-0"
       style={open ? undefined : styles.untouchable}>
       <Animated.View style={[StyleSheet.absoluteFill, fading]}>

@@ -1,6 +1,7 @@
 import type {ColourRole} from '@douz/domain/look/colours';
 import {clsx} from 'clsx';
 import {Text as NativeText, type TextProps} from 'react-native';
+import {directionOfText} from '../../i18n/scripts';
 import {useLanguage} from '../../i18n/useLanguage';
 import {
   typeStyle,
@@ -31,18 +32,20 @@ export function Text({
   const {palette} = useTheme();
   const {direction, isRtl} = useLanguage();
   const isHeading = variant === 'heading' || variant === 'section';
+  // The phones swap left and right in a right-to-left layout; a browser does not.
+  const atStart = isRtl ? 'text-left web:text-right' : 'text-left';
+  const writingDirection =
+    typeof children === 'string'
+      ? directionOfText(children, direction)
+      : direction;
   return (
     <NativeText
       role={isHeading ? 'heading' : undefined}
       maxFontSizeMultiplier={2}
-      // On the phones, "left" is the start of the line.
-      className={clsx(
-        centred ? 'text-center' : 'text-left web:text-start',
-        className,
-      )}
+      className={clsx(centred ? 'text-center' : atStart, className)}
       style={[
         typeStyle(variant, isRtl ? 'arabic' : 'latin', weight),
-        {color: palette[colour], writingDirection: direction},
+        {color: palette[colour], writingDirection},
         style,
       ]}
       {...text}>

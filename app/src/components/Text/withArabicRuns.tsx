@@ -1,14 +1,10 @@
 import {Children, type ReactNode} from 'react';
 import {Text} from 'react-native';
+import {ARABIC_RUN, hasArabic} from '../../i18n/scripts';
 import {fontFamilyOf, type Weight} from '../../theme/typography';
 
-const ARABIC_RUN = /([\u0600-\u077f]+(?:\s+[\u0600-\u077f]+)*)/;
 const OPENS_WITH_NUMBER = /^[^a-z]*\d/i;
 const LEFT_TO_RIGHT_MARK = '\u200e';
-
-export function hasArabic(text: string): boolean {
-  return ARABIC_RUN.test(text);
-}
 
 /** Poppins has no Arabic, so a name in that script gets its own face. */
 export function withArabicRuns(children: ReactNode, weight: Weight): ReactNode {

@@ -1,0 +1,17 @@
+export type Direction = 'ltr' | 'rtl';
+
+/** Arabic words in a row. It captures, so that `split` keeps them. */
+export const ARABIC_RUN = /([\u0600-\u077f]+(?:\s+[\u0600-\u077f]+)*)/;
+
+export function hasArabic(text: string): boolean {
+  return ARABIC_RUN.test(text);
+}
+
+/** A name wholly in one script runs its own way, so it is cut at its own end. */
+export function directionOfText(text: string, ofScreen: Direction): Direction {
+  const isArabic = hasArabic(text);
+  if (isArabic === /[a-z]/i.test(text)) {
+    return ofScreen;
+  }
+  return isArabic ? 'rtl' : 'ltr';
+}
