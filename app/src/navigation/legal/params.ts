@@ -1,0 +1,4 @@
+export type LegalParams = {
+  Terms: undefined;
+  Privacy: undefined;
+};
