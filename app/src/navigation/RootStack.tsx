@@ -1,7 +1,9 @@
 import {useSignedIn} from '../store/session';
 import {authScreens} from './auth/screens';
 import {buyingScreens} from './buying/screens';
+import {legalScreens} from './legal/screens';
 import {memberScreens} from './member/screens';
+import {profileScreens} from './profile/screens';
 import {Stack} from './Stack';
 import {Tabs} from './tabs/Tabs';
 
@@ -10,6 +12,7 @@ const signedInScreens = (
     <Stack.Screen name="Tabs" component={Tabs} />
     {buyingScreens}
     {memberScreens}
+    {profileScreens}
   </>
 );
 
@@ -18,6 +21,9 @@ export function RootStack() {
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       {isSignedIn ? signedInScreens : authScreens}
+      <Stack.Group navigationKey={isSignedIn ? 'member' : 'visitor'}>
+        {legalScreens}
+      </Stack.Group>
     </Stack.Navigator>
   );
 }
