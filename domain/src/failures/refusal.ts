@@ -4,7 +4,7 @@ import {counterFailures} from './counter';
 import {managementFailures} from './management';
 import {memberFailures} from './member';
 
-const failures = {
+export const failures = {
   ...memberFailures,
   ...counterFailures,
   ...catalogueFailures,
