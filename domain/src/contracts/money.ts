@@ -43,6 +43,15 @@ const takingsSchema = z.object({
 });
 export type Takings = z.infer<typeof takingsSchema>;
 
+/** With the net of each way of paying. */
+const splitTakingsSchema = takingsSchema.extend({
+  netByTender: z.partialRecord(z.enum(tenders), z.number()),
+});
+export type SplitTakings = z.infer<typeof splitTakingsSchema>;
+
+export const takingsViewSchema = z.enum(['day', 'facility', 'method']);
+export type TakingsView = z.infer<typeof takingsViewSchema>;
+
 const facilityFields = {
   facilityId: idSchema,
   facilityNames: localizedSchema,
@@ -52,9 +61,9 @@ const facilityFields = {
 export const takingsReportSchema = z.object({
   total: takingsSchema,
   /** Every day of the period. */
-  byDay: z.array(takingsSchema.extend({date: calendarDateSchema})),
+  byDay: z.array(splitTakingsSchema.extend({date: calendarDateSchema})),
   /** Those with takings, the highest first. */
-  byFacility: z.array(takingsSchema.extend(facilityFields)),
+  byFacility: z.array(splitTakingsSchema.extend(facilityFields)),
   byTender: z.array(takingsSchema.extend({tender: z.enum(tenders)})),
 });
 export type TakingsReport = z.infer<typeof takingsReportSchema>;

@@ -1,4 +1,19 @@
 import {Module} from '@nestjs/common';
+import {AuditModule} from './audit/audit.module';
+import {StaffCatalogueModule} from './catalogue/staff-catalogue.module';
+import {CounterModule} from './counter/counter.module';
+import {ImportsModule} from './imports/imports.module';
+import {MoneyModule} from './money/money.module';
+import {TeamModule} from './team/team.module';
 
-@Module({})
+@Module({
+  imports: [
+    StaffCatalogueModule,
+    CounterModule,
+    ImportsModule,
+    TeamModule,
+    AuditModule,
+    MoneyModule,
+  ],
+})
 export class StaffModule {}
