@@ -11,6 +11,12 @@ export interface GuardedRequest extends FastifyRequest {
   staff?: StaffCaller;
 }
 
+export interface MemberCaller {
+  accountId: string;
+  token: string;
+  address: string;
+}
+
 export function bearerOf(request: FastifyRequest): string {
   return /^bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 }
@@ -23,6 +29,11 @@ function fromRequest<Value>(read: (request: GuardedRequest) => Value) {
 
 export const Bearer = fromRequest(bearerOf);
 export const AccountId = fromRequest(request => request.accountId);
+export const CallingMember = fromRequest(request => ({
+  accountId: request.accountId,
+  token: bearerOf(request),
+  address: request.ip,
+}));
 export const CallingStaff = fromRequest(request => request.staff);
 
 /** Undefined when the caller states none. */

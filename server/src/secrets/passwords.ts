@@ -13,14 +13,33 @@ export function hashPassword(password: string): Promise<string> {
   return inTurn(() => hash(normalised(password), COST));
 }
 
-/** Takes as long without a hash as with one, so timing does not show who has an account. */
+/** Takes as long for nobody as for one, so timing does not show who has an account. */
+export async function findByPassword<Holder extends {passwordHash: string}>(
+  holders: readonly Holder[],
+  password: string,
+): Promise<Holder | undefined> {
+  const candidates = holders.filter(({passwordHash}) =>
+    passwordHash.startsWith('$argon2'),
+  );
+  if (candidates.length === 0) {
+    await hashPassword(password);
+    return undefined;
+  }
+  return inTurn(async () => {
+    for (const holder of candidates) {
+      if (await verify(holder.passwordHash, normalised(password))) {
+        return holder;
+      }
+    }
+    return undefined;
+  });
+}
+
 export async function verifyPassword(
-  stored: string | null | undefined,
+  passwordHash: string | null | undefined,
   password: string,
 ): Promise<boolean> {
-  if (!stored?.startsWith('$argon2')) {
-    await hashPassword(password);
-    return false;
-  }
-  return inTurn(() => verify(stored, normalised(password)));
+  return Boolean(
+    await findByPassword(passwordHash ? [{passwordHash}] : [], password),
+  );
 }
