@@ -4,7 +4,7 @@ import {
   type DynamicModule,
   type OnApplicationShutdown,
 } from '@nestjs/common';
-import {APP_GUARD, DiscoveryModule} from '@nestjs/core';
+import {APP_GUARD} from '@nestjs/core';
 import {Pool} from 'pg';
 import {
   Database,
@@ -13,8 +13,6 @@ import {
   openPool,
 } from './database/database';
 import {AccessGuard} from './http/access.guard';
-import {JobHandlers} from './jobs/job-handlers';
-import {JobRunner} from './jobs/job-runner';
 import {RateLimits} from './limits/rate-limits.service';
 import {LOG, type Log} from './monitoring/log';
 import {NetworkController} from './network/network.controller';
@@ -51,14 +49,8 @@ export class CoreModule implements OnApplicationShutdown {
     ];
     return {
       module: CoreModule,
-      imports: [DiscoveryModule],
       controllers: [NetworkController],
-      providers: [
-        ...shared,
-        JobHandlers,
-        JobRunner,
-        {provide: APP_GUARD, useClass: AccessGuard},
-      ],
+      providers: [...shared, {provide: APP_GUARD, useClass: AccessGuard}],
       exports: shared,
     };
   }

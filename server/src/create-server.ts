@@ -15,7 +15,9 @@ import {FailureFilter} from './http/failure.filter';
 import {InputPipe} from './http/input.pipe';
 import {publishOpenApi} from './http/openapi';
 import {InvoicesModule} from './invoices/invoices.module';
+import {JobsModule} from './jobs/jobs.module';
 import {openLog} from './monitoring/log';
+import {MemberMailModule} from './notifications/members/member-mail.module';
 import {OrdersModule} from './orders/orders.module';
 import {PaymentsModule} from './payments/payments.module';
 import {SessionsService} from './secrets/sessions.service';
@@ -35,6 +37,8 @@ import type {Clock} from './time/network-clock';
     AccessModule,
     InvoicesModule,
     StaffModule,
+    MemberMailModule,
+    JobsModule,
   ],
 })
 class ServerModule {}

@@ -1,7 +1,4 @@
-import {once} from 'node:events';
-import {createServer} from 'node:http';
-import type {AddressInfo} from 'node:net';
-import {LOOPBACK} from '../server/loopback';
+import {listen} from '../server/listen';
 import type {Mailbox} from './message';
 
 const USERNAME = 'douz';
@@ -36,20 +33,17 @@ function sendSms(
 }
 
 export async function startKannel(mailbox: Mailbox) {
-  const server = createServer((request, response) => {
-    const url = new URL(request.url ?? '', `http://${LOOPBACK}`);
-    const [status, words] = sendSms(mailbox, url);
+  const {url, stop} = await listen((request, response) => {
+    const [status, words] = sendSms(mailbox, new URL(request.url ?? '', url));
     response.writeHead(status).end(words);
-  }).listen(0, LOOPBACK);
-  await once(server, 'listening');
-  const {port} = server.address() as AddressInfo;
+  });
   return {
     env: {
-      KANNEL_URL: `http://${LOOPBACK}:${port}`,
+      KANNEL_URL: url,
       KANNEL_USERNAME: USERNAME,
       KANNEL_PASSWORD: PASSWORD,
       KANNEL_FROM: 'Douz',
     },
-    stop: () => once(server.close(), 'close'),
+    stop,
   };
 }

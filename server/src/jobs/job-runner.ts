@@ -2,7 +2,7 @@ import {
   Inject,
   Injectable,
   type OnApplicationBootstrap,
-  type OnModuleDestroy,
+  type OnApplicationShutdown,
 } from '@nestjs/common';
 import {Logger, parseCronItems, run, type Runner} from 'graphile-worker';
 import {LONGEST_SILENCE, openPool} from '../database/database';
@@ -25,7 +25,9 @@ const replaceLostWorkers: GraphileConfig.Plugin = {
 };
 
 @Injectable()
-export class JobRunner implements OnApplicationBootstrap, OnModuleDestroy {
+export class JobRunner
+  implements OnApplicationBootstrap, OnApplicationShutdown
+{
   private readonly pool;
   private runner?: Runner;
 
@@ -72,7 +74,7 @@ export class JobRunner implements OnApplicationBootstrap, OnModuleDestroy {
     });
   }
 
-  async onModuleDestroy(): Promise<void> {
+  async onApplicationShutdown(): Promise<void> {
     await this.runner?.stop();
     await this.pool.end();
   }

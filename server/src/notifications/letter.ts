@@ -1,5 +1,7 @@
 import type {Language} from '@douz/domain/contracts/values';
 
+export type Fact = readonly [label: string, value: string];
+
 /** An e-mail, in plain text throughout. */
 export interface Letter {
   language: Language;
@@ -7,7 +9,7 @@ export interface Letter {
   paragraphs: readonly string[];
   /** Shown large, after the paragraphs. */
   code?: string;
-  facts?: readonly (readonly [label: string, value: string])[];
+  facts?: readonly Fact[];
   link?: {label: string; url: string};
   /** Small print. */
   note?: string;
