@@ -17,6 +17,7 @@ const PATTERNS = {
   monthAndYear: 'MMMM yyyy',
   weekday: 'EEEE',
   shortWeekday: 'EEE',
+  weekdayLetter: 'EEEEE',
   numeric: 'dd/MM/yyyy',
 };
 export type DateStyle = keyof typeof PATTERNS;
