@@ -27,13 +27,11 @@ export async function placeOrder(member, request, key = randomUUID()) {
 
 /** Settles an order as CMI's callback would. */
 export function settle(world, order) {
-  return world.server
-    .get(SettlementService)
-    .receive(order.id, {
-      tender: 'cmi',
-      externalId: randomUUID(),
-      amount: toCentimes(order.total),
-    });
+  return world.server.get(SettlementService).receive(order.id, {
+    tender: 'cmi',
+    externalId: randomUUID(),
+    amount: toCentimes(order.total),
+  });
 }
 
 /** A paid order. */
@@ -49,4 +47,18 @@ export async function tokenOf(member, subscriptionId?) {
   return passes.find(
     pass => !subscriptionId || pass.subscriptionId === subscriptionId,
   ).token;
+}
+
+/** A registration paid in cash at the counter. */
+export function registerOnSite(cashier, plan, person = {}, key = randomUUID()) {
+  const request = {
+    planId: plan.id,
+    slotIds: plan.slotIds,
+    fullName: 'Salma Idrissi',
+    birthDate: '2015-04-03',
+    ...person,
+  };
+  return cashier.post('/staff/registrations', request, {
+    'idempotency-key': key,
+  });
 }

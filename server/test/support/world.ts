@@ -16,7 +16,10 @@ export function startWorld(env = {}) {
   const world = Object.create(null);
   beforeAll(async () => {
     const databaseUrl = await createScratchDatabase(inject('templateUrl'));
-    const stack = await startStack({databaseUrl, env});
+    const stack = await startStack({
+      databaseUrl,
+      env: {SCHEDULED_JOBS: 'false', ...env},
+    });
     Object.assign(world, stack, {
       databaseUrl,
       db: stack.server.get(Database),

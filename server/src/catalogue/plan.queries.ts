@@ -1,0 +1,73 @@
+import type {Plan, Slot} from '@douz/domain/contracts/catalogue';
+import {toIso, type Instant} from '@douz/domain/rules/time';
+import {and, eq, getTableColumns, isNull, sql, type SQL} from 'drizzle-orm';
+import type {Queryable} from '../database/database';
+import {prepared} from '../database/prepared';
+import {facilities, plans, slots} from './catalogue.tables';
+import {seatsTakenAt} from './seats';
+
+const id = sql.placeholder('id');
+
+/** Slots are read apart from plans, so that a shared slot is counted once. */
+function plansOnSale(name: string, whichPlans: SQL, whichSlots: SQL) {
+  const {archivedAt, ...planColumns} = getTableColumns(plans);
+  const statements = prepared(db => ({
+    plans: db
+      .select({
+        ...planColumns,
+        name: sql<string>`plans.names->>'fr'`,
+        slotIds: sql<
+          string[]
+        >`to_json(array(select slot_id from plan_slots where plan_id = plans.id))`,
+      })
+      .from(plans)
+      .innerJoin(facilities, eq(facilities.id, plans.facilityId))
+      .where(and(whichPlans, isNull(archivedAt), isNull(facilities.archivedAt)))
+      .orderBy(
+        plans.activityId,
+        plans.durationMonths,
+        plans.slotsPerWeek,
+        plans.id,
+      )
+      .prepare(`${name}_plans`),
+    slots: db
+      .select({
+        id: slots.id,
+        weekday: slots.weekday,
+        start: slots.start,
+        end: slots.end,
+        capacity: slots.capacity,
+        booked: seatsTakenAt(sql.placeholder('now')),
+      })
+      .from(slots)
+      .where(and(whichSlots, isNull(slots.archivedAt)))
+      .orderBy(sql`(weekday + 6) % 7`, slots.start, slots.id)
+      .prepare(`${name}_slots`),
+  }));
+
+  return async (db: Queryable, key: string, now: Instant): Promise<Plan[]> => {
+    const values = {id: key, now: toIso(now)};
+    const planRows = await statements(db).plans.execute(values);
+    const slotRows = await statements(db).slots.execute(values);
+    return planRows.map(({slotIds, ...plan}) => {
+      const offered = new Set(slotIds);
+      const own = slotRows.filter(slot => offered.has(slot.id));
+      return {
+        ...plan,
+        slots: own.map((slot): Slot => ({...slot, planId: plan.id})),
+      };
+    });
+  };
+}
+
+export const plansOfFacility = plansOnSale(
+  'facility',
+  eq(plans.facilityId, id),
+  eq(slots.facilityId, id),
+);
+
+export const plansWithId = plansOnSale(
+  'one',
+  eq(plans.id, id),
+  sql`slots.id in (select slot_id from plan_slots where plan_id = ${id})`,
+);

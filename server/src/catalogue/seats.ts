@@ -1,0 +1,26 @@
+import {inArray, sql, type Placeholder} from 'drizzle-orm';
+import type {Transaction} from '../database/database';
+import {slots} from './catalogue.tables';
+
+/** In a query on `slots`: the people who hold a seat at an ISO instant. */
+export function seatsTakenAt(now: string | Placeholder) {
+  return sql<number>`(
+    select count(distinct beneficiary_id)::int from seats
+    where slot_id = slots.id and held_until > ${now}
+  )`;
+}
+
+/** Take this before counting seats to sell them. One order for all rules out deadlock. */
+export async function lockSlots(
+  tx: Transaction,
+  slotIds: readonly string[],
+): Promise<void> {
+  if (slotIds.length > 0) {
+    await tx
+      .select({id: slots.id})
+      .from(slots)
+      .where(inArray(slots.id, [...new Set(slotIds)]))
+      .orderBy(slots.id)
+      .for('no key update');
+  }
+}
