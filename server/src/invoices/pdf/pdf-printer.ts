@@ -1,0 +1,57 @@
+import {extname} from 'node:path';
+import type {Language} from '@douz/domain/contracts/values';
+import {Refusal} from '@douz/domain/failures/refusal';
+import {MINUTE} from '@douz/domain/rules/time';
+import {
+  Injectable,
+  StreamableFile,
+  type OnApplicationShutdown,
+} from '@nestjs/common';
+import {Piscina} from 'piscina';
+import type {InvoiceRow} from '../invoices.tables';
+
+export interface PrintJob {
+  invoice: InvoiceRow;
+  language: Language;
+}
+
+const MOST_WAITING = 100;
+
+/** A page takes tens of milliseconds to lay out, so a thread does it while gates are served. */
+@Injectable()
+export class PdfPrinter implements OnApplicationShutdown {
+  private readonly pool = new Piscina<PrintJob, Uint8Array>({
+    filename: new URL(
+      `./pdf.worker${extname(import.meta.url)}`,
+      import.meta.url,
+    ).href,
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: 5 * MINUTE,
+  });
+
+  /** In the language of the sale by default. Only the labels differ by language. */
+  async print(
+    invoice: InvoiceRow,
+    language = invoice.content.language,
+  ): Promise<Buffer> {
+    if (this.pool.queueSize >= MOST_WAITING) {
+      throw new Refusal('unavailable', {retryAfterSeconds: 5});
+    }
+    return Buffer.from(await this.pool.run({invoice, language}));
+  }
+
+  async file(
+    invoice: InvoiceRow,
+    language?: Language,
+  ): Promise<StreamableFile> {
+    return new StreamableFile(await this.print(invoice, language), {
+      type: 'application/pdf',
+      disposition: `inline; filename="${invoice.number}.pdf"`,
+    });
+  }
+
+  onApplicationShutdown(): Promise<void> {
+    return this.pool.destroy();
+  }
+}
