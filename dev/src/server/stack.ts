@@ -3,12 +3,13 @@ import {migrateDatabase} from '@douz/server/database/migrate';
 import {readSettings} from '@douz/server/settings/settings';
 import {SettableClock} from '../clock';
 import {freePort, LOOPBACK} from './loopback';
-import {startStandIns} from './stand-ins';
+import {startStandIns, type ProcessorPorts} from './stand-ins';
 
 export interface StackOptions {
   databaseUrl: string;
   /** A free one by default. */
   port?: number;
+  processorPorts?: ProcessorPorts;
   clock?: SettableClock;
   /** Settings to add or, with `undefined`, to take away. */
   env?: NodeJS.ProcessEnv;
@@ -20,7 +21,7 @@ export type Stack = Awaited<ReturnType<typeof startStack>>;
 export async function startStack(options: StackOptions) {
   const {databaseUrl, clock = new SettableClock()} = options;
   await migrateDatabase(databaseUrl);
-  const standIns = await startStandIns();
+  const standIns = await startStandIns(options.processorPorts);
   const port = options.port ?? (await freePort());
   const url = `http://${LOOPBACK}:${port}`;
   const env = {
