@@ -1,0 +1,3 @@
+export function WindowTitle({title}: {title: string}) {
+  return <title>{`${title} · Douz`}</title>;
+}
