@@ -1,0 +1,7 @@
+import {auditSection} from '../pages/audit/section';
+import {moneySection} from '../pages/money/section';
+import {staffSection} from '../pages/staff/section';
+import type {Section} from './Section';
+
+/** In the order of the side navigation. */
+export const sections: Section[] = [moneySection, staffSection, auditSection];
