@@ -1,0 +1,33 @@
+import {useTranslation} from 'react-i18next';
+import {Dialog} from '../../components/Dialog/Dialog';
+import {FailureNotice} from '../../components/State/FailureNotice';
+import {Skeleton} from '../../components/State/Skeleton';
+import {useFormat} from '../../i18n/useFormat';
+import {useRefundOffer} from '../../utils/hooks/money';
+import {RefundDialog} from './refund/RefundDialog';
+
+interface Props {
+  subscription: {id: string; reference: string};
+  onClose: () => void;
+}
+
+export function CancelSubscriptionDialog({subscription, onClose}: Props) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {data: offer, error} = useRefundOffer(subscription.id);
+  const title = t('money.refund.title', {
+    reference: format.ltr(subscription.reference),
+  });
+  return offer ? (
+    <RefundDialog
+      title={title}
+      subscriptionId={subscription.id}
+      offer={offer}
+      onClose={onClose}
+    />
+  ) : (
+    <Dialog title={title} onClose={onClose}>
+      {error ? <FailureNotice error={error} /> : <Skeleton />}
+    </Dialog>
+  );
+}

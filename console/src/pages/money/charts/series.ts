@@ -1,0 +1,6 @@
+import type {Hue} from '@douz/domain/look/colours';
+
+export interface Series {
+  label: string;
+  hue: Hue;
+}

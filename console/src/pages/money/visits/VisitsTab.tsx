@@ -1,0 +1,36 @@
+import {People} from 'iconsax-reactjs';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../../components/Card/Card';
+import {EmptyState} from '../../../components/State/EmptyState';
+import {QueryView} from '../../../components/State/QueryView';
+import {useVisitsReport} from '../../../utils/hooks/money';
+import {PeriodPicker} from '../report/PeriodPicker';
+import {usePeriod} from '../report/usePeriod';
+import {ByHour} from './ByHour';
+
+export function VisitsTab() {
+  const {t} = useTranslation();
+  const [period] = usePeriod();
+  const visits = useVisitsReport(period);
+  return (
+    <>
+      <PeriodPicker />
+      <QueryView query={visits}>
+        {report =>
+          report.total === 0 ? (
+            <Card>
+              <EmptyState
+                glyph={People}
+                tone="sky"
+                title={t('money.visits.empty')}
+                message={t('money.tryAnotherPeriod')}
+              />
+            </Card>
+          ) : (
+            <ByHour period={period} report={report} />
+          )
+        }
+      </QueryView>
+    </>
+  );
+}
