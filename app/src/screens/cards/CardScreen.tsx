@@ -15,7 +15,6 @@ import {keys} from '../../utils/query/keys';
 import {refresh} from '../../utils/query/refresh';
 import {CardFace} from './components/CardFace';
 import {FamilyPager} from './components/FamilyPager';
-import {SubscriptionSwitch} from './components/SubscriptionSwitch';
 import {useAccessCards} from './useAccessCards';
 
 /** Only one code is ever drawn, so a reader cannot catch a neighbour's in mid-swipe. */
@@ -60,18 +59,15 @@ export function CardScreen({navigation, route: {params}}: ScreenProps<'Card'>) {
       <QueryView query={query} skeleton={<Skeleton height={480} count={1} />}>
         {() =>
           shown ? (
-            <>
-              <SubscriptionSwitch
+            <SwipeToTurn enabled={canTurn} onTurn={turn}>
+              <CardFace
                 subscriptions={subscriptions}
-                value={shown.id}
-                onChange={subscriptionId =>
+                shown={shown}
+                onSwitch={subscriptionId =>
                   navigation.setParams({subscriptionId})
                 }
               />
-              <SwipeToTurn enabled={canTurn} onTurn={turn}>
-                <CardFace subscription={shown} />
-              </SwipeToTurn>
-            </>
+            </SwipeToTurn>
           ) : (
             <EmptyState
               art={<EmptyArt name="cards" />}

@@ -1,12 +1,14 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useSyncExternalStore} from 'react';
 import {useDevice} from '../../device/DeviceProvider';
+import {useLocked} from '../../utils/lock/useLocked';
 
 /** Whether this screen is the one in front of the member's eyes. */
 export function useOnDisplay(): boolean {
   const {foreground} = useDevice();
   const state = useSyncExternalStore(foreground.subscribe, foreground.current);
-  return useIsFocused() && state === 'active';
+  const isLocked = useLocked();
+  return useIsFocused() && state === 'active' && !isLocked;
 }
 
 export function useFullBrightness(isWanted: boolean): void {

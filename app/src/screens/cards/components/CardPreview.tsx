@@ -5,10 +5,9 @@ import {Pressable, View} from 'react-native';
 import {activityHue} from '../../../assets/activities/looks';
 import {DashedRule} from '../../../components/cards/DashedRule';
 import {HeroCard} from '../../../components/cards/HeroCard';
-import {MemberAvatar} from '../../../components/cards/subscription/MemberAvatar';
 import {Icon} from '../../../components/Icon/Icon';
-import {Text} from '../../../components/Text/Text';
 import type {AccessCard} from '../../../models/accessCards';
+import {CardHolder} from './CardHolder';
 import {Validity} from './Validity';
 
 export function CardPreview({beneficiaryId, subscriptions}: AccessCard) {
@@ -23,15 +22,14 @@ export function CardPreview({beneficiaryId, subscriptions}: AccessCard) {
       onPress={() => navigation.navigate('Card', {beneficiaryId})}
       className="active:opacity-70">
       <HeroCard hue={activityHue(nearest.activity.icon)}>
-        <View className="flex-row items-center gap-3">
-          <MemberAvatar subscription={nearest} size={52} />
-          <Text variant="section" role="none" className="flex-1">
-            {nearest.beneficiaryName}
-          </Text>
-          <View className="h-11 w-11 items-center justify-center rounded-full bg-action">
-            <Icon glyph={ScanBarcode} size={22} colour="on-action" />
-          </View>
-        </View>
+        <CardHolder
+          subscription={nearest}
+          end={
+            <View className="h-10 w-10 items-center justify-center rounded-full bg-action">
+              <Icon glyph={ScanBarcode} size={22} colour="on-action" />
+            </View>
+          }
+        />
         <DashedRule />
         {subscriptions.map(each => (
           <Validity key={each.id} subscription={each} />

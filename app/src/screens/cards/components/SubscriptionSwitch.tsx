@@ -1,6 +1,8 @@
 import type {Subscription} from '@douz/domain/contracts/subscriptions';
+import {clsx} from 'clsx';
 import {useTranslation} from 'react-i18next';
-import {Chips} from '../../../components/Choice/Chips';
+import {Pressable, View} from 'react-native';
+import {Text} from '../../../components/Text/Text';
 import {useFormat} from '../../../i18n/useFormat';
 
 interface Props {
@@ -24,16 +26,33 @@ function namesOf(
   return [activity.names, (sharesFacility ? plan : facility).names];
 }
 
-export function SubscriptionSwitch({subscriptions, ...choice}: Props) {
+export function SubscriptionSwitch({subscriptions, value, onChange}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
-  const options = subscriptions.map(each => ({
-    value: each.id,
-    label: namesOf(each, subscriptions).map(format.name).join(' · '),
-  }));
+
   return (
-    options.length > 1 && (
-      <Chips label={t('cards.subscription')} options={options} {...choice} />
-    )
+    <View
+      role="radiogroup"
+      aria-label={t('cards.subscription')}
+      className="flex-row flex-wrap rounded-[22px] bg-quiet">
+      {subscriptions.map(each => (
+        <Pressable
+          key={each.id}
+          role="radio"
+          aria-checked={each.id === value}
+          onPress={() => onChange(each.id)}
+          className={clsx(
+            'min-h-11 max-w-full grow justify-center rounded-[22px] px-4 py-1 active:opacity-70',
+            each.id === value ? 'bg-action' : 'bg-transparent',
+          )}>
+          <Text
+            variant="title"
+            centred
+            colour={each.id === value ? 'on-action' : 'ink'}>
+            {namesOf(each, subscriptions).map(format.name).join(' · ')}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
   );
 }
