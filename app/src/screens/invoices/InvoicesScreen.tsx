@@ -7,10 +7,17 @@ import {ListScreen} from '../../components/Screen/ListScreen';
 import {EmptyState} from '../../components/State/EmptyState';
 import {QueryView} from '../../components/State/QueryView';
 import type {ScreenProps} from '../../navigation/params';
+import {groupsOf, type Group} from '../../utils/helpers/groups';
 import {useInvoices} from '../../utils/hooks/invoices';
-import {InvoiceRow} from './components/InvoiceRow';
+import {PaymentDocuments} from './components/PaymentDocuments';
 
-const drawRow = ({item}: {item: Invoice}) => <InvoiceRow invoice={item} />;
+const drawRow = ({item}: {item: Group<Invoice>}) => (
+  <PaymentDocuments documents={item} />
+);
+
+// An invoice and its receipt share a card, or the amount would seem paid twice.
+const paymentOf = ({kind, id, orderId}: Invoice) =>
+  kind === 'credit_note' ? id : orderId;
 
 export function InvoicesScreen({navigation}: ScreenProps<'Invoices'>) {
   const {t} = useTranslation();
@@ -21,8 +28,8 @@ export function InvoicesScreen({navigation}: ScreenProps<'Invoices'>) {
       title={t('invoices.title')}
       backdrop={<Glow hue="violet" strength={0.3} />}
       onRefresh={query.refetch}
-      data={query.data}
-      keyExtractor={invoice => invoice.id}
+      data={groupsOf(query.data ?? [], paymentOf)}
+      keyExtractor={([first]) => first.id}
       renderItem={drawRow}
       ListEmptyComponent={
         <QueryView query={query}>

@@ -1,5 +1,5 @@
 import type {Invoice} from '@douz/domain/contracts/invoices';
-import Export from 'iconsax-react-native/dist/esm/Export';
+import Share from 'iconsax-react-native/dist/esm/Share';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -39,7 +39,7 @@ export function InvoiceViewer({invoice}: {invoice: Invoice}) {
     title: t(`invoices.kind.${invoice.kind}`),
     footer: (
       <Button
-        glyph={Export}
+        glyph={Share}
         label={t('invoices.share')}
         disabled={!file}
         onPress={share}

@@ -5,7 +5,7 @@ import {Skeleton} from '../../../components/State/Skeleton';
 import {Text} from '../../../components/Text/Text';
 import {useErrorText} from '../../../utils/hooks/errors';
 import {useSubscription} from '../../../utils/hooks/subscriptions';
-import {InvoiceRow} from '../../invoices/components/InvoiceRow';
+import {PaymentDocuments} from '../../invoices/components/PaymentDocuments';
 import {Visits} from './Visits';
 
 /** Payments and visits, which come apart from the rest and may be missing offline. */
@@ -33,7 +33,7 @@ export function RegistrationHistory({
     <>
       <Section title={t('registrations.payments')}>
         {record.payments.map(payment => (
-          <InvoiceRow key={payment.id} invoice={payment} />
+          <PaymentDocuments key={payment.id} documents={[payment]} />
         ))}
         {record.payments.length === 0 && (
           <Text colour="ink-soft">{t('registrations.noPayments')}</Text>
