@@ -2,12 +2,12 @@ import type {Subscription} from '@douz/domain/contracts/subscriptions';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button/Button';
+import {OnlineButton} from '../../../components/Button/OnlineButton';
+import {Text} from '../../../components/Text/Text';
 import {useFormat} from '../../../i18n/useFormat';
 import {nextPeriodId, renewalIn} from '../../../models/renewals';
 import {useToday} from '../../../utils/hooks/clock';
-import {useOnline} from '../../../utils/hooks/connection';
 import {useBeginRenewal, useOpenWizard} from '../renewal/useBeginRenewal';
-import {GuardedButton} from './GuardedButton';
 
 interface Props {
   subscription: Subscription;
@@ -22,9 +22,16 @@ export function NextStep({subscription, family}: Props) {
   const beginRenewal = useBeginRenewal(family);
   const openWizard = useOpenWizard();
   const renewal = renewalIn(family, subscription, useToday());
-  const offline = useOnline() ? undefined : t('renewal.offline');
   const subscriptionId = nextPeriodId(subscription, family);
   const {status, orderId} = subscription;
+  const renew = {
+    label: t('subscription.renew'),
+    onPress: () => beginRenewal(subscription),
+  };
+  const registerAgain = {
+    label: t('renewal.registerAgain'),
+    onPress: () => openWizard('today', [subscription]),
+  };
 
   if (status === 'pending_payment' && orderId) {
     return (
@@ -43,24 +50,20 @@ export function NextStep({subscription, family}: Props) {
       />
     );
   }
-  if (renewal.state === 'closed') {
+  if (renewal.state === 'not_yet') {
     return (
-      <GuardedButton
-        label={t('renewal.registerAgain')}
-        obstacle={offline}
-        onPress={() => openWizard('today', [subscription])}
-      />
+      <>
+        <Text variant="small" colour="ink-soft" centred>
+          {t('renewal.opensOn', {date: format.date(renewal.opensOn, 'long')})}
+        </Text>
+        <Button {...renew} disabled />
+      </>
     );
   }
   return (
-    <GuardedButton
-      label={t('subscription.renew')}
-      obstacle={
-        renewal.state === 'not_yet'
-          ? t('renewal.opensOn', {date: format.date(renewal.opensOn, 'long')})
-          : offline
-      }
-      onPress={() => beginRenewal(subscription)}
+    <OnlineButton
+      offlineReason={t('renewal.offline')}
+      {...(renewal.state === 'closed' ? registerAgain : renew)}
     />
   );
 }

@@ -8,6 +8,8 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {EmptyArt} from '../../../assets/empty/EmptyArt';
+import {OnlineButton} from '../../../components/Button/OnlineButton';
+import {HeroCard} from '../../../components/cards/HeroCard';
 import {DateField} from '../../../components/Field/DateField';
 import {TextField} from '../../../components/Field/TextField';
 import {useSubmission} from '../../../components/Form/useSubmission';
@@ -20,7 +22,6 @@ import type {ScreenProps} from '../../../navigation/params';
 import {hasCode} from '../../../services/http/ApiError';
 import {useOnline} from '../../../utils/hooks/connection';
 import {useLinkRegistration} from '../../../utils/hooks/subscriptions';
-import {GuardedButton} from '../components/GuardedButton';
 import {useLinkLock} from './useLinkLock';
 
 export function LinkRegistrationScreen({
@@ -75,22 +76,22 @@ export function LinkRegistrationScreen({
               message={t('errors.wait', {count: minutesLeft})}
             />
           )}
-          <GuardedButton
+          <OnlineButton
             label={t('link.submit')}
-            obstacle={isOnline ? undefined : t('link.offline')}
+            offlineReason={t('link.offline')}
             disabled={isLocked}
             busy={isBusy}
             onPress={submit}
           />
         </>
       }>
-      <View className="items-center gap-3">
-        <EmptyArt name={isLocked ? 'lock' : 'link'} width={180} />
-        <Text colour="ink-soft" centred>
+      <HeroCard hue="lime" className="flex-row items-center">
+        <EmptyArt name={isLocked ? 'lock' : 'link'} width={100} />
+        <Text variant="small" className="flex-1">
           {t('link.intro')}
         </Text>
-      </View>
-      <View className="gap-2 pt-2">
+      </HeroCard>
+      <View className="gap-4 pt-2">
         <TextField
           ltr
           control={form.control}

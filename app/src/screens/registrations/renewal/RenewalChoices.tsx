@@ -2,6 +2,7 @@ import type {Subscription} from '@douz/domain/contracts/subscriptions';
 import type {Renewal} from '@douz/domain/rules/renewal';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {OnlineButton} from '../../../components/Button/OnlineButton';
 import {ActivityLine} from '../../../components/cards/subscription/ActivityLine';
 import {MemberAvatar} from '../../../components/cards/subscription/MemberAvatar';
 import {CheckboxRow} from '../../../components/Choice/CheckboxRow';
@@ -17,8 +18,6 @@ import {
   type RenewalStart,
 } from '../../../models/renewals';
 import {useToday} from '../../../utils/hooks/clock';
-import {useOnline} from '../../../utils/hooks/connection';
-import {GuardedButton} from '../components/GuardedButton';
 import {StartChoice} from './StartChoice';
 import {useOpenWizard} from './useBeginRenewal';
 
@@ -33,7 +32,6 @@ export function RenewalChoices({subscription, family, renewal}: Props) {
   const format = useFormat();
   const texts = useSubscriptionTexts();
   const openWizard = useOpenWizard();
-  const offline = useOnline() ? undefined : t('renewal.offline');
   const [wanted, setWanted] = useState<RenewalStart>();
   const [ticks, setTicks] = useState<Record<string, boolean>>({});
 
@@ -53,9 +51,10 @@ export function RenewalChoices({subscription, family, renewal}: Props) {
     <ScrollScreen
       title={t('renewal.title')}
       footer={
-        <GuardedButton
+        <OnlineButton
           label={t('common.continue')}
-          obstacle={first ? offline : t('renewal.nobody')}
+          offlineReason={t('renewal.offline')}
+          disabled={!first}
           onPress={() => first && openWizard(start, [first, ...others])}
         />
       }>
