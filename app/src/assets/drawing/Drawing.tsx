@@ -1,29 +1,40 @@
 import {memo} from 'react';
-import Svg, {Path, type SvgProps} from 'react-native-svg';
+import {View, type DimensionValue} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
 import {useTheme} from '../../theme/useTheme';
 import type {Shape} from './shapes';
 
-interface Props extends Pick<SvgProps, 'viewBox' | 'width' | 'height'> {
+interface Props {
   shapes: readonly Shape[];
+  viewBox: string;
+  width?: DimensionValue;
+  height?: DimensionValue;
 }
 
 /** A decorative picture, which screen readers skip. */
-export const Drawing = memo(function ShapeList({shapes, ...frame}: Props) {
+export const Drawing = memo(function ShapeList({
+  shapes,
+  viewBox,
+  width = '100%',
+  height = '100%',
+}: Props) {
   const {palette} = useTheme();
   return (
-    <Svg width="100%" height="100%" {...frame} aria-hidden>
-      {shapes.map(({path, colour, thickness, ...placement}, layer) => (
-        <Path
-          key={layer}
-          d={path}
-          fill={thickness ? 'none' : palette[colour]}
-          stroke={thickness ? palette[colour] : 'none'}
-          strokeWidth={thickness}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-          {...placement}
-        />
-      ))}
-    </Svg>
+    <View aria-hidden style={{width, height}}>
+      <Svg width="100%" height="100%" viewBox={viewBox}>
+        {shapes.map(({path, colour, thickness, ...placement}, layer) => (
+          <Path
+            key={layer}
+            d={path}
+            fill={thickness ? 'none' : palette[colour]}
+            stroke={thickness ? palette[colour] : 'none'}
+            strokeWidth={thickness}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+            {...placement}
+          />
+        ))}
+      </Svg>
+    </View>
   );
 });

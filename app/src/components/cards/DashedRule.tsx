@@ -1,3 +1,4 @@
+import {View} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
 import {useTheme} from '../../theme/useTheme';
 
@@ -5,16 +6,18 @@ import {useTheme} from '../../theme/useTheme';
 export function DashedRule() {
   const {palette} = useTheme();
   return (
-    <Svg width="100%" height={2} aria-hidden>
-      <Line
-        x1={0}
-        y1={1}
-        x2="100%"
-        y2={1}
-        stroke={palette.outline}
-        strokeOpacity={0.5}
-        strokeDasharray={[5, 5]}
-      />
-    </Svg>
+    <View aria-hidden>
+      <Svg width="100%" height={2}>
+        <Line
+          x1={0}
+          y1={1}
+          x2="100%"
+          y2={1}
+          stroke={palette.outline}
+          strokeOpacity={0.5}
+          strokeDasharray={[5, 5]}
+        />
+      </Svg>
+    </View>
   );
 }

@@ -1,4 +1,6 @@
+import {clsx} from 'clsx';
 import {View} from 'react-native';
+import {useLanguage} from '../../i18n/useLanguage';
 import {Text} from '../Text/Text';
 import {DashedRule} from './DashedRule';
 
@@ -16,6 +18,7 @@ export interface Facts {
 }
 
 function FactRow({label, value, detail, money}: Fact) {
+  const {isRtl} = useLanguage();
   return (
     <View accessible className="flex-row items-start justify-between gap-4">
       <View className="max-w-[62%]">
@@ -29,7 +32,7 @@ function FactRow({label, value, detail, money}: Fact) {
       <Text
         weight="semibold"
         colour={money ? 'violet-ink' : 'ink'}
-        className="shrink text-right web:text-end">
+        className={clsx('shrink text-right', isRtl && 'web:text-left')}>
         {value}
       </Text>
     </View>

@@ -10,7 +10,6 @@ interface Props {
   value: string;
   detail?: string;
   tone?: 'plain' | 'warning' | 'danger';
-  onPress?: () => void;
 }
 
 /** Two go side by side in a row. */
@@ -20,18 +19,18 @@ export function StatusTile({
   value,
   detail,
   tone = 'plain',
-  onPress,
 }: Props) {
   const alarm = tone === 'plain' ? undefined : tone;
+  const isWords = Number.isNaN(Number(value));
   return (
-    <Surface rim={alarm} onPress={onPress} className="flex-1">
-      <IconDisc glyph={icon} tone={alarm} />
+    <Surface rim={alarm} className="flex-1">
+      <IconDisc glyph={icon} tone={alarm ?? 'lime'} />
       <View accessible className="gap-0.5">
+        <Text variant={isWords ? 'heading' : 'figure'} role="none">
+          {value}
+        </Text>
         <Text variant="small" colour="ink-soft">
           {label}
-        </Text>
-        <Text variant="heading" role="none">
-          {value}
         </Text>
         {detail !== undefined && (
           <Text variant="small" colour="ink-hint" numberOfLines={2}>

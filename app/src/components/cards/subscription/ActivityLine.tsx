@@ -23,7 +23,7 @@ export function ActivityLine({
       <ActivityThumb icon={activity.icon} size={52} />
       <View className="flex-1 gap-0.5">
         <Text variant="title">{format.name(activity.names)}</Text>
-        <Text variant="small" colour="ink-soft" numberOfLines={2}>
+        <Text variant="small" colour="ink-soft">
           {format.name(facility.names)}
         </Text>
         {note !== undefined && <Text variant="small">{note}</Text>}

@@ -35,7 +35,9 @@ function StatusBadge({subscription}: {subscription: Subscription}) {
 export function MemberStatus({subscription}: {subscription: Subscription}) {
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-2">
-      <MemberChip subscription={subscription} />
+      <View className="grow basis-36">
+        <MemberChip subscription={subscription} />
+      </View>
       <StatusBadge subscription={subscription} />
     </View>
   );

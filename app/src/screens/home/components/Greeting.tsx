@@ -17,7 +17,7 @@ export function Greeting() {
       <Text variant="small" colour="ink-soft">
         {capitalised(format.date(today, 'withWeekday'))}
       </Text>
-      <Text variant="heading" numberOfLines={1}>
+      <Text variant="heading" numberOfLines={2}>
         {account
           ? t('home.greeting', {name: account.fullName})
           : t('common.tabs.Home')}

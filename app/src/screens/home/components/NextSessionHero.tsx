@@ -1,6 +1,5 @@
 import type {Subscription} from '@douz/domain/contracts/subscriptions';
 import {presentHours} from '@douz/domain/rules/opening';
-import {hasCard} from '@douz/domain/rules/subscriptions';
 import {wallClockAt} from '@douz/domain/rules/time';
 import {useNavigation} from '@react-navigation/native';
 import ScanBarcode from 'iconsax-react-native/dist/esm/ScanBarcode';
@@ -12,7 +11,8 @@ import {ActivityLine} from '../../../components/cards/subscription/ActivityLine'
 import {useSubscriptionTexts} from '../../../i18n/useSubscriptionTexts';
 import {nearestOuting} from '../../../models/outings';
 import type {Group} from '../../../utils/helpers/groups';
-import {useNow, useToday, useZone} from '../../../utils/hooks/clock';
+import {useNow, useZone} from '../../../utils/hooks/clock';
+import {useAccessCards} from '../../cards/useAccessCards';
 
 interface Headline {
   label: string;
@@ -69,8 +69,9 @@ export function NextSessionHero({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const texts = useSubscriptionTexts();
-  const today = useToday();
-  const withCard = subscriptions.filter(each => hasCard(each, today));
+  const withCard = useAccessCards(subscriptions).flatMap(
+    each => each.subscriptions,
+  );
   const headline = useHeadline(subscriptions, withCard);
   if (!headline) {
     return null;
@@ -79,7 +80,7 @@ export function NextSessionHero({
   const [first] = headline.party;
   // The next session may belong to a renewal, which has no card yet.
   const card =
-    withCard.find(each => each.id === first.id) ??
+    withCard.find(each => headline.party.includes(each)) ??
     withCard.find(each => each.beneficiaryId === first.beneficiaryId) ??
     withCard[0];
 

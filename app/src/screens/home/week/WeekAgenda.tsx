@@ -1,10 +1,11 @@
 import type {Subscription} from '@douz/domain/contracts/subscriptions';
 import {capitalised} from '@douz/domain/format/dates';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {EmptyArt} from '../../../assets/empty/EmptyArt';
 import {Badge} from '../../../components/Badge/Badge';
+import {Button} from '../../../components/Button/Button';
 import {ActivityLine} from '../../../components/cards/subscription/ActivityLine';
 import {MemberChip} from '../../../components/cards/subscription/MemberChip';
 import {Section} from '../../../components/Screen/Section';
@@ -59,6 +60,9 @@ export function WeekAgenda({outings, freeAccess}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
   const today = useToday();
+  const [showsPast, setShowsPast] = useState(false);
+  const coming = outings.filter(outing => outing.date >= today);
+  const shown = showsPast || coming.length === 0 ? outings : coming;
 
   if (outings.length + freeAccess.length === 0) {
     return (
@@ -71,7 +75,16 @@ export function WeekAgenda({outings, freeAccess}: Props) {
   }
   return (
     <>
-      {groupsOf(outings, outing => outing.date).map(day => {
+      {shown.length < outings.length && (
+        <Button
+          compact
+          variant="secondary"
+          className="self-center"
+          label={t('week.showPast')}
+          onPress={() => setShowsPast(true)}
+        />
+      )}
+      {groupsOf(shown, outing => outing.date).map(day => {
         const [{date}] = day;
         return (
           <Section
