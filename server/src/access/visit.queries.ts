@@ -1,7 +1,7 @@
 import type {Visit} from '@douz/domain/contracts/access';
 import {MOST_VISITS_LISTED} from '@douz/domain/contracts/subscriptions';
 import {toIso} from '@douz/domain/rules/time';
-import {desc, eq, sql, type SQL} from 'drizzle-orm';
+import {desc, eq, type SQL} from 'drizzle-orm';
 import type {Queryable} from '../database/database';
 import {prepared} from '../database/prepared';
 import {inChain} from '../subscriptions/subscription.queries';

@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
   person: {flex: 4},
   service: {flex: 5},
   amount: {flex: 2.5},
-  foot: {padding: '16 12', gap: 40},
+  foot: {padding: '16 12', columnGap: 40},
   half: {flex: 1, gap: 3},
 });
 

@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
     fontSize: 10,
     color: colours.ink,
   },
-  block: {paddingHorizontal: 12, gap: 40},
+  block: {paddingHorizontal: 12, columnGap: 40},
   half: {flex: 1},
   after: {marginTop: 8},
 });

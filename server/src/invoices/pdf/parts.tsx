@@ -21,7 +21,8 @@ export function Row({style, children}: {style?: Style; children: ReactNode}) {
   );
 }
 
-const ROW: Style = {justifyContent: 'space-between', gap: 16};
+const ROW: Style = {justifyContent: 'space-between', columnGap: 16};
+const WRAPPING: Style = {flexWrap: 'wrap'};
 const LOOKS = {
   plain: {},
   soft: {color: colours['ink-soft']},
@@ -55,7 +56,7 @@ export function Fact({
   strong?: boolean;
 }) {
   return (
-    <Row>
+    <Row style={WRAPPING}>
       <Words look={strong ? 'strong' : 'soft'}>{label}</Words>
       <Words look={strong ? 'strong' : 'plain'} atEnd>
         {value}
