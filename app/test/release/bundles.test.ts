@@ -43,6 +43,10 @@ describe.each(phonePlatforms)('the %s release bundle', platform => {
     expect(ours.filter(([, folder]) => folder === 'test')).toEqual([]);
   });
 
+  test('holds the styles that NativeWind compiled', () => {
+    expect(/['"]flex-row['"]:\s*{/.test(code)).toBe(true);
+  });
+
   test('holds no test login', () => {
     const logins = holders.flatMap(({email, password}) => [email, password]);
     expect(logins.filter(text => code.includes(text))).toEqual([]);
