@@ -1,0 +1,102 @@
+import type {
+  ManagedFacility,
+  ManagedPlan,
+  ManagedSlot,
+} from '@douz/domain/contracts/managed-catalogue';
+import {byWeekOrder} from '@douz/domain/rules/slots';
+import {toIso} from '@douz/domain/rules/time';
+import {and, eq, exists, getTableColumns, gte, sql} from 'drizzle-orm';
+import type {PgColumn} from 'drizzle-orm/pg-core';
+import {
+  closures,
+  facilities,
+  plans,
+  planSlots,
+  slots,
+} from '../../catalogue/catalogue.tables';
+import {seatsTakenAt} from '../../catalogue/seats';
+import type {Queryable} from '../../database/database';
+import {subscriptions} from '../../subscriptions/subscriptions.tables';
+import type {Moment} from '../../time/network-clock';
+import {withArchived} from './archive';
+
+const ofFacility = (column: PgColumn, facilityId?: string) =>
+  facilityId ? eq(column, facilityId) : undefined;
+
+function readPlans(db: Queryable, facilityId?: string): Promise<ManagedPlan[]> {
+  const sales = db
+    .select({id: subscriptions.id})
+    .from(subscriptions)
+    .where(eq(subscriptions.planId, plans.id));
+  return db
+    .select({
+      ...withArchived(getTableColumns(plans)),
+      sold: exists(sales).mapWith(Boolean),
+    })
+    .from(plans)
+    .where(ofFacility(plans.facilityId, facilityId))
+    .orderBy(plans.durationMonths, plans.slotsPerWeek, plans.id);
+}
+
+async function readSlots(
+  db: Queryable,
+  {now}: Moment,
+  facilityId?: string,
+): Promise<ManagedSlot[]> {
+  const sales = await db
+    .selectDistinct({slotId: sql<string>`unnest(${subscriptions.slotIds})`})
+    .from(subscriptions)
+    .where(ofFacility(subscriptions.facilityId, facilityId));
+  const soldIds = new Set(sales.map(sale => sale.slotId));
+  const offering = db
+    .select({planId: planSlots.planId})
+    .from(planSlots)
+    .where(eq(planSlots.slotId, slots.id));
+  const rows = await db
+    .select({
+      ...withArchived(getTableColumns(slots)),
+      booked: seatsTakenAt(toIso(now)),
+      planIds: sql<string[]>`array${offering}`,
+    })
+    .from(slots)
+    .where(ofFacility(slots.facilityId, facilityId));
+  return rows
+    .map(slot => ({...slot, sold: soldIds.has(slot.id)}))
+    .sort(byWeekOrder);
+}
+
+/** One facility with all that it offers or, without an id, the whole network. */
+export async function readManagedFacilities(
+  db: Queryable,
+  moment: Moment,
+  facilityId?: string,
+): Promise<ManagedFacility[]> {
+  const rows = await db
+    .select(withArchived(getTableColumns(facilities)))
+    .from(facilities)
+    .where(ofFacility(facilities.id, facilityId));
+  const byId = new Map<string, ManagedFacility>(
+    rows.map(row => [row.id, {...row, closures: [], plans: [], slots: []}]),
+  );
+  const coming = await db
+    .select()
+    .from(closures)
+    .where(
+      and(
+        ofFacility(closures.facilityId, facilityId),
+        gte(closures.endDate, moment.today),
+      ),
+    )
+    .orderBy(closures.startDate);
+
+  for (const {facilityId: closedId, ...closure} of coming) {
+    byId.get(closedId)?.closures.push(closure);
+  }
+  for (const plan of await readPlans(db, facilityId)) {
+    byId.get(plan.facilityId)?.plans.push(plan);
+  }
+  for (const slot of await readSlots(db, moment, facilityId)) {
+    byId.get(slot.facilityId)?.slots.push(slot);
+  }
+  return [...byId.values()];
+}
