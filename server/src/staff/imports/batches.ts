@@ -1,0 +1,8 @@
+// PostgreSQL takes 65,535 parameters a statement.
+const BATCH_ROWS = 1000;
+
+export function* batchesOf<Item>(items: readonly Item[]): Generator<Item[]> {
+  for (let start = 0; start < items.length; start += BATCH_ROWS) {
+    yield items.slice(start, start + BATCH_ROWS);
+  }
+}
