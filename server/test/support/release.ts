@@ -1,7 +1,9 @@
 import {spawn} from 'node:child_process';
+import {randomInt} from 'node:crypto';
 import {once} from 'node:events';
 import {cp, mkdir, mkdtemp, rm} from 'node:fs/promises';
 import {join} from 'node:path';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {freePort, LOOPBACK} from '@douz/dev/server/loopback';
 import {vi} from 'vitest';
 
@@ -19,6 +21,18 @@ function launch(args, env, cwd?) {
   return {child, ended, output: () => output};
 }
 
+/** Vite builds a project in one process at a time, so test files take turns. */
+async function build(workspace, outDir) {
+  const args = [VITE, 'build', '--outDir', outDir];
+  const {code, output} = await launch(args, {}, join(ROOT, workspace)).ended;
+  if (output.includes('Found another Vite build')) {
+    await sleep(1000 + randomInt(1000));
+    await build(workspace, outDir);
+  } else if (code !== 0) {
+    throw new Error(output);
+  }
+}
+
 /** The production build, in a folder of its own with no source beside it. */
 export async function buildRelease(workspaces = ['server']) {
   await mkdir(join(ROOT, 'server/.cache'), {recursive: true});
@@ -27,11 +41,7 @@ export async function buildRelease(workspaces = ['server']) {
     await cp(join(ROOT, path), join(folder, path), {recursive: true});
   }
   for (const workspace of workspaces) {
-    const args = [VITE, 'build', '--outDir', join(folder, workspace, 'dist')];
-    const {code, output} = await launch(args, {}, join(ROOT, workspace)).ended;
-    if (code !== 0) {
-      throw new Error(output);
-    }
+    await build(workspace, join(folder, workspace, 'dist'));
   }
 
   const dist = join(folder, 'server/dist');
