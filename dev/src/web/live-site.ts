@@ -25,12 +25,7 @@ export async function startLiveSite(port: number, upstream?: ServerAddresses) {
         logging: 'warn',
         overlay: {errors: true, warnings: false, runtimeErrors: false},
       },
-      setupMiddlewares(middlewares) {
-        const bundle = middlewares.findIndex(
-          ({name}) => name === 'webpack-dev-middleware',
-        );
-        return middlewares.toSpliced(bundle, 0, siteRoutes(upstream));
-      },
+      setupMiddlewares: middlewares => [...middlewares, siteRoutes(upstream)],
     },
     compiler,
   );

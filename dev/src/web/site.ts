@@ -10,9 +10,8 @@ import {LOOPBACK} from '../server/loopback';
 
 export const siteUrl = (port?: number) => `http://${LOOPBACK}:${port}`;
 
-const LOCAL_PAYMENT_PAGE = fileURLToPath(
-  new URL('local-payment.html', import.meta.url),
-);
+const page = (name: string) =>
+  fileURLToPath(new URL(`${name}.html`, import.meta.url));
 
 function proxyTo({apiUrl, controlsUrl}: ServerAddresses): Router {
   return Router().use(
@@ -21,37 +20,30 @@ function proxyTo({apiUrl, controlsUrl}: ServerAddresses): Router {
       pathRewrite: {[CONTROLS_PATH]: ''},
       logLevel: 'silent',
     }),
-    createProxyMiddleware(
-      path => path !== '/' && !path.startsWith(ASSETS_PATH),
-      {
-        target: apiUrl,
-        logLevel: 'silent',
-      },
-    ),
+    createProxyMiddleware(path => !path.startsWith(ASSETS_PATH), {
+      target: apiUrl,
+      logLevel: 'silent',
+    }),
   );
 }
 
 function localPaymentPages(): Router {
   return Router()
     .get(LOCAL_PAYMENT_PATH, (_request, response) =>
-      response.sendFile(LOCAL_PAYMENT_PAGE),
+      response.sendFile(page('local-payment')),
     )
     .get(`${PAYMENT_RETURN_PATH}:outcome`, (_request, response) =>
       response.send('<!doctype html><title>Done</title>'),
     );
 }
 
-/** All but the bundle, which the caller serves next, under `ASSETS_PATH`. */
+/** All but the bundle, which the caller serves under `ASSETS_PATH`. */
 export function siteRoutes(upstream?: ServerAddresses): Router {
   return Router()
-    .get('/', (request, response, next) => {
-      if (request.hostname === 'localhost') {
-        return response.redirect(
-          siteUrl(request.socket.localPort) + request.url,
-        );
-      }
-      request.url = `${ASSETS_PATH}index.html`;
-      next();
-    })
+    .get('/', ({hostname, socket, url}, response) =>
+      hostname === 'localhost'
+        ? response.redirect(siteUrl(socket.localPort) + url)
+        : response.sendFile(page('index')),
+    )
     .use(upstream ? proxyTo(upstream) : localPaymentPages());
 }

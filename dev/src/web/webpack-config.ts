@@ -1,5 +1,6 @@
-import {fileURLToPath} from 'node:url';
-import HtmlWebpackPlugin from 'html-webpack-plugin';
+import {hash} from 'node:crypto';
+import {readFileSync} from 'node:fs';
+import MinimizerPlugin from 'minimizer-webpack-plugin';
 import webpack, {type Configuration, type RuleSetRule} from 'webpack';
 import {ASSETS_PATH} from '../paths';
 import {BUNDLE_FOLDER, fromRoot} from './folders';
@@ -30,6 +31,9 @@ const scripts = (mode: Mode): RuleSetRule => ({
   options: {
     configFile: false,
     envName: mode,
+    // The preset would drop chunk names, and put each module on one line.
+    comments: true,
+    compact: false,
     sourceType: 'unambiguous',
     presets: [
       [
@@ -74,7 +78,8 @@ export function webpackConfig(entry: Entry, mode: Mode): Configuration {
     cache: {
       type: 'filesystem',
       cacheDirectory: fromRoot('dev/.cache/webpack'),
-      buildDependencies: {config: [fileURLToPath(import.meta.url)]},
+      // webpack cannot follow the imports of a configuration in TypeScript.
+      version: hash('sha1', readFileSync(new URL(import.meta.url))),
     },
     devtool: mode === 'development' && 'eval-cheap-source-map',
     resolve: {
@@ -91,6 +96,9 @@ export function webpackConfig(entry: Entry, mode: Mode): Configuration {
       ],
     },
     optimization: {
+      minimizer: [
+        new MinimizerPlugin({test: /\.js$/, minify: MinimizerPlugin.swcMinify}),
+      ],
       splitChunks: {
         cacheGroups: {
           libraries: {
@@ -102,7 +110,6 @@ export function webpackConfig(entry: Entry, mode: Mode): Configuration {
       },
     },
     plugins: [
-      new HtmlWebpackPlugin({template: './src/browser/index.html'}),
       new webpack.DefinePlugin({
         __DEV__: mode === 'development',
         'process.env': JSON.stringify({NODE_ENV: mode}),

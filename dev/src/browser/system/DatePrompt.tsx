@@ -20,18 +20,17 @@ export function DatePrompt({
 
   return (
     <SystemDialog title={label} choices={{Cancel: onCancel, OK: pick}}>
-      <form action={pick}>
-        <input
-          ref={input}
-          type="date"
-          aria-label="Date"
-          required
-          autoFocus
-          defaultValue={value}
-          min={earliest}
-          max={latest}
-        />
-      </form>
+      <input
+        ref={input}
+        type="date"
+        aria-label="Date"
+        required
+        autoFocus
+        defaultValue={value}
+        min={earliest}
+        max={latest}
+        onKeyDown={({key}) => key === 'Enter' && pick()}
+      />
     </SystemDialog>
   );
 }

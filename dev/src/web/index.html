@@ -7,6 +7,8 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>Douz</title>
     <link rel="icon" href="data:," />
+    <script defer src="/dev-assets/libraries.js"></script>
+    <script defer src="/dev-assets/app.js"></script>
   </head>
   <body>
     <div id="phone">
