@@ -59,3 +59,30 @@ FOR EACH STATEMENT EXECUTE FUNCTION revise_catalogue();
 
 CREATE TRIGGER audit_entries_never_change BEFORE UPDATE OR DELETE ON audit_entries
 FOR EACH ROW EXECUTE FUNCTION refuse_change();
+--> statement-breakpoint
+
+-- No order and no payment commits if it leaves one of its slots over capacity.
+-- An order is checked as it commits, so it holds the slots' locks for no round
+-- trip. Taking them in one order rules out deadlock.
+CREATE FUNCTION refuse_oversell() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  sold_order uuid := to_jsonb(NEW) ->> TG_ARGV[0];
+  sold_at timestamptz := to_jsonb(NEW) ->> TG_ARGV[1];
+  sold_slots uuid[] := ARRAY(SELECT unnest(slot_ids) FROM subscriptions WHERE order_id = sold_order);
+BEGIN
+  PERFORM FROM slots WHERE id = ANY (sold_slots) ORDER BY id FOR NO KEY UPDATE;
+  PERFORM FROM slots WHERE id = ANY (sold_slots) AND capacity < (
+    SELECT count(DISTINCT beneficiary_id) FROM seats WHERE slot_id = slots.id AND held_until > sold_at
+  );
+  IF FOUND THEN
+    RAISE check_violation USING MESSAGE = 'A slot is over capacity', CONSTRAINT = 'slots_not_oversold';
+  END IF;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE CONSTRAINT TRIGGER slots_not_oversold AFTER INSERT ON orders
+DEFERRABLE INITIALLY DEFERRED
+FOR EACH ROW EXECUTE FUNCTION refuse_oversell('id', 'created_at');
+--> statement-breakpoint
+CREATE CONSTRAINT TRIGGER slots_not_oversold AFTER INSERT ON payments
+FOR EACH ROW WHEN (NEW.state = 'applied') EXECUTE FUNCTION refuse_oversell('order_id', 'received_at');
