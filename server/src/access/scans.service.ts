@@ -5,9 +5,10 @@ import type {
 } from '@douz/domain/contracts/access';
 import {Refusal} from '@douz/domain/failures/refusal';
 import {windowDenial} from '@douz/domain/rules/passes';
-import {Injectable} from '@nestjs/common';
-import {Pool} from 'pg';
+import {Inject, Injectable, type OnApplicationShutdown} from '@nestjs/common';
+import {droppingSilent, openPool} from '../database/database';
 import {fingerprintOf} from '../secrets/bearer-secrets';
+import {SETTINGS, type Settings} from '../settings/settings';
 import {NetworkClock} from '../time/network-clock';
 import {PassCodec} from './pass-codec';
 import {
@@ -35,13 +36,22 @@ export function verdictOf({reason}: Judgement): ScanVerdict {
 }
 
 @Injectable()
-export class ScansService {
+export class ScansService implements OnApplicationShutdown {
+  // Its own connections, so that a rush of orders never keeps a gate waiting for one.
+  private readonly pool;
+
   constructor(
-    // Drizzle cannot prepare hand-written SQL.
-    private readonly pool: Pool,
     private readonly clock: NetworkClock,
     private readonly codec: PassCodec,
-  ) {}
+    @Inject(SETTINGS) {databaseUrl, databasePoolSize}: Settings,
+  ) {
+    const max = Math.ceil(databasePoolSize / 2);
+    this.pool = droppingSilent(openPool(databaseUrl, {max}));
+  }
+
+  onApplicationShutdown(): Promise<void> {
+    return this.pool.end();
+  }
 
   async scan(scanner: Scanner, {scanId, token}: Scan): Promise<Judgement> {
     const claims = await this.codec.read(token);

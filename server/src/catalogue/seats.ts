@@ -10,7 +10,7 @@ export function seatsTakenAt(now: string | Placeholder) {
   )`;
 }
 
-/** Take this before counting seats to sell them. One order for all rules out deadlock. */
+/** Holds back sales of these slots, which take the same locks, in this order, as they commit. */
 export async function lockSlots(
   tx: Transaction,
   slotIds: readonly string[],

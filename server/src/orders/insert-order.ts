@@ -5,8 +5,7 @@ import {paymentDeadline, type Collector} from '@douz/domain/rules/orders';
 import {drawPaymentCode, drawReference} from '@douz/domain/text/codes';
 import {sql} from 'drizzle-orm';
 import type {PgColumn} from 'drizzle-orm/pg-core';
-import type {Queryable, Transaction} from '../database/database';
-import {breaksConstraint} from '../database/errors';
+import type {Transaction} from '../database/database';
 import {onlyRow} from '../database/rows';
 import {drawPageKey} from '../payments/payment-urls';
 import {subscriptions} from '../subscriptions/subscriptions.tables';
@@ -21,7 +20,10 @@ export interface OrderTerms extends Attempt {
   status: 'created' | 'pending';
 }
 
-/** Writes an unpaid order and its subscriptions, which hold the seats. */
+/**
+ * Writes an unpaid order and its subscriptions, which hold the seats. The commit
+ * fails if others took those seats first, so run it in a `sellingTransaction`.
+ */
 export async function insertOrder(
   tx: Transaction,
   {plan, sale, moment}: PricedParty,
@@ -85,21 +87,4 @@ export async function insertOrder(
     }),
   );
   return order;
-}
-
-/** A transaction that runs again if a code or a reference that it drew is taken. */
-export async function sellingTransaction<Result>(
-  db: Queryable,
-  sell: (tx: Transaction) => Promise<Result>,
-): Promise<Result> {
-  try {
-    return await db.transaction(sell);
-  } catch (error) {
-    if (
-      breaksConstraint(error, 'orders_payment_code', 'subscriptions_reference')
-    ) {
-      return sellingTransaction(db, sell);
-    }
-    throw error;
-  }
 }

@@ -15,12 +15,13 @@ import {CardProcessors} from '../payments/card-processors';
 import {SettlementService} from '../payments/settlement.service';
 import {NetworkClock} from '../time/network-clock';
 import {attemptOf, earlierOrder} from './idempotency';
-import {insertOrder, sellingTransaction} from './insert-order';
+import {insertOrder} from './insert-order';
+import {sellingTransaction} from './selling-transaction';
 import {OrderReader} from './order-reader';
 import {countUnpaidOrders, expireLapsedOrders, failOrder} from './order-state';
 import type {OrderRow} from './orders.tables';
 import {partyOf} from './party';
-import {priceParty, reserveParty} from './pricing';
+import {priceForSale, priceParty} from './pricing';
 
 export interface Placement {
   accountId: string;
@@ -84,7 +85,7 @@ export class OrdersService {
     await expireLapsedOrders(tx, moment.now, accountId);
     const unpaidOrders = await countUnpaidOrders(tx, accountId, moment.now);
     const party = await partyOf(tx, accountId, request, moment);
-    const priced = await reserveParty(tx, party, request, this.clock);
+    const priced = await priceForSale(tx, party, request, moment);
     const {total} = priced.sale;
     checkOrderable(request, {
       total,

@@ -7,11 +7,10 @@ import {and, eq, gt, inArray, ne, or} from 'drizzle-orm';
 import {plans} from '../catalogue/catalogue.tables';
 import {plansWithId} from '../catalogue/plan.queries';
 import {runningPromotions} from '../catalogue/promotion.queries';
-import {lockSlots} from '../catalogue/seats';
 import type {Queryable, Transaction} from '../database/database';
 import {weeklySlots} from '../subscriptions/subscription.queries';
 import {subscriptions} from '../subscriptions/subscriptions.tables';
-import type {Moment, NetworkClock} from '../time/network-clock';
+import type {Moment} from '../time/network-clock';
 import type {Party} from './party';
 
 export interface PricedParty {
@@ -76,22 +75,17 @@ export async function priceParty(
   };
 }
 
-/** Prices under the slots' locks: the seats stay free until the transaction ends. */
-export async function reserveParty(
+/** Keeps the plan as it is until the sale commits: some edits are for unsold plans only. */
+export async function priceForSale(
   tx: Transaction,
   party: Party,
   wish: PromotionWish,
-  clock: NetworkClock,
+  moment: Moment,
 ): Promise<PricedParty> {
-  // Waits for an edit of the plan, which is allowed only while it is unsold.
   await tx
     .select({id: plans.id})
     .from(plans)
     .where(eq(plans.id, party.planId))
     .for('key share');
-  await lockSlots(
-    tx,
-    party.people.flatMap(person => person.slotIds),
-  );
-  return priceParty(tx, party, wish, clock.read());
+  return priceParty(tx, party, wish, moment);
 }

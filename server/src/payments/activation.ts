@@ -26,7 +26,7 @@ export function linesOfOrder(tx: Transaction, orderId: string) {
 
 type Lines = Awaited<ReturnType<typeof linesOfOrder>>;
 
-/** True if a server whose clock runs ahead saw the order lapse and sold its seats. */
+/** True if a request that read the clock later saw the order lapse and sold its seats. */
 export async function isOversold(
   tx: Transaction,
   slotIds: string[],

@@ -4,13 +4,13 @@ import type {Centimes} from '@douz/domain/rules/money';
 import {isUnpaid, orderStatusAt} from '@douz/domain/rules/orders';
 import {Injectable} from '@nestjs/common';
 import {and, eq} from 'drizzle-orm';
-import {lockSlots} from '../catalogue/seats';
 import {Database, type Transaction} from '../database/database';
 import {onlyRow} from '../database/rows';
 import {InvoiceIssuer} from '../invoices/invoice-issuer';
 import {enqueueJob} from '../jobs/enqueue';
 import {lockOrder} from '../orders/order-state';
 import {orders, type OrderRow} from '../orders/orders.tables';
+import {sellingTransaction} from '../orders/selling-transaction';
 import {NetworkClock} from '../time/network-clock';
 import {activate, isOversold, linesOfOrder} from './activation';
 import {payments} from './payments.tables';
@@ -33,7 +33,7 @@ export class SettlementService {
   ) {}
 
   receive(orderId: string, payment: Payment): Promise<boolean> {
-    return this.db.transaction(async tx =>
+    return sellingTransaction(this.db, async tx =>
       this.settle(tx, await lockOrder(tx, orderId), payment),
     );
   }
@@ -64,33 +64,33 @@ export class SettlementService {
 
     const lines = await linesOfOrder(tx, order.id);
     const slotIds = lines.flatMap(line => line.subscription.slotIds);
-    // The clock is read under the slots' locks, so the seats cannot lapse and be
-    // sold to someone else between the check and the commit.
-    await lockSlots(tx, slotIds);
     const moment = this.clock.read();
     const pays =
       isUnpaid(orderStatusAt(order.status, order.expiresAt, moment.now)) &&
       payment.amount === order.total &&
       !(await isOversold(tx, slotIds, moment.now));
-    if (!pays && !payment.externalId) {
-      // Cash is still in the payer's hand, so there is nothing to record.
-      throw new Refusal('order_not_payable');
-    }
-
-    const {id: paymentId} = onlyRow(
-      await tx
+    const record = (state: 'applied' | 'to_return') =>
+      tx
         .insert(payments)
         .values({
           ...payment,
           externalId,
           orderId: order.id,
-          state: pays ? 'applied' : 'to_return',
+          state,
           receivedAt: moment.now,
         })
-        .returning({id: payments.id}),
-    );
+        .returning({paymentId: payments.id});
+
     if (!pays) {
-      await enqueueJob(tx, 'mail_refund_due', {paymentId});
+      if (!payment.externalId) {
+        // Cash is still in the payer's hand, so there is nothing to record.
+        throw new Refusal('order_not_payable');
+      }
+      await enqueueJob(
+        tx,
+        'mail_refund_due',
+        onlyRow(await record('to_return')),
+      );
       return false;
     }
 
@@ -100,10 +100,12 @@ export class SettlementService {
       .set({status: 'paid', processorRef})
       .where(eq(orders.id, order.id));
     await enqueueJob(tx, 'mail_receipt', {orderId: order.id});
-    // Last, because the number series is one lock for the whole network.
+    const invoiceLines = await activate(tx, lines, moment);
+    // These come last, since they lock the slots and then the network's one number series.
+    await record('applied');
     await this.issuer.issueForSale(tx, {
       order: {...order, processorRef},
-      lines: await activate(tx, lines, moment),
+      lines: invoiceLines,
       tender,
       staffId: payment.cashierId,
     });

@@ -72,10 +72,10 @@ test('families racing for the last seats, three slots of six each, never oversel
   }
 });
 
-test('control: without the locks two orders take one seat, and the books show it', async () => {
+test('control: two orders priced before either commits oversell only without the constraint', async () => {
   const plan = await addPlan(world, {capacity: 1});
   const moment = world.clock.read();
-  const buyers = await atOnce(2, async () => {
+  const [first, second] = await atOnce(2, async () => {
     const member = await addMember(world);
     const party = await partyOf(
       world.db,
@@ -83,21 +83,30 @@ test('control: without the locks two orders take one seat, and the books show it
       basketOf(member, plan),
       moment,
     );
-    return {member, priced: await priceParty(world.db, party, {}, moment)};
-  });
-  const [order] = await atOnce(2, turn => {
-    const attempt = attemptOf({accountId: buyers[turn].member.id}, 'key', {});
-    return insertOrder(world.db, buyers[turn].priced, {
-      ...attempt,
+    const priced = await priceParty(world.db, party, {}, moment);
+    const terms = {
+      ...attemptOf({accountId: member.id}, 'key', {}),
       collector: 'counter',
       language: 'fr',
       status: 'pending',
-    });
+    };
+    return {
+      member,
+      commit: () => world.db.transaction(tx => insertOrder(tx, priced, terms)),
+    };
   });
+  await first.commit();
+  await expect(second.commit()).rejects.toMatchObject({
+    cause: {constraint: 'slots_not_oversold'},
+  });
+
+  await world.query('alter table orders disable trigger slots_not_oversold');
+  const oversold = await second.commit();
+  await world.query('alter table orders enable trigger slots_not_oversold');
   await expect(expectBooksToBalance(world)).rejects.toMatchObject({
     actual: {fault: 'slots over capacity'},
   });
-  await ok(buyers[0].member.post(`/orders/${order.id}/cancel`));
+  await ok(second.member.post(`/orders/${oversold.id}/cancel`));
 });
 
 test('cash at the moment of expiry and a new buyer never both get the seat', async () => {

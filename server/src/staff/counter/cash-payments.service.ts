@@ -3,6 +3,7 @@ import {Injectable} from '@nestjs/common';
 import {Database} from '../../database/database';
 import {OrderReader} from '../../orders/order-reader';
 import {lockOrder} from '../../orders/order-state';
+import {sellingTransaction} from '../../orders/selling-transaction';
 import {SettlementService} from '../../payments/settlement.service';
 import {NetworkClock} from '../../time/network-clock';
 import {recordAudit} from '../audit/record-audit';
@@ -25,7 +26,7 @@ export class CashPaymentsService {
 
   async take(cashier: StaffCaller, paymentCode: string): Promise<Order> {
     const {id, total} = await this.find(cashier, paymentCode);
-    await this.db.transaction(async tx => {
+    await sellingTransaction(this.db, async tx => {
       const order = await lockOrder(tx, id);
       if (order.status === 'paid') {
         return;

@@ -13,9 +13,10 @@ import {beneficiaries} from '../../beneficiaries/beneficiaries.tables';
 import {Database, type Transaction} from '../../database/database';
 import {onlyRow} from '../../database/rows';
 import {attemptOf, earlierOrder} from '../../orders/idempotency';
-import {insertOrder, sellingTransaction} from '../../orders/insert-order';
+import {insertOrder} from '../../orders/insert-order';
+import {sellingTransaction} from '../../orders/selling-transaction';
 import {OrderReader} from '../../orders/order-reader';
-import {priceParty, reserveParty} from '../../orders/pricing';
+import {priceForSale, priceParty} from '../../orders/pricing';
 import {SettlementService} from '../../payments/settlement.service';
 import {subscriptionsWithIds} from '../../subscriptions/subscription.queries';
 import {subscriptions} from '../../subscriptions/subscriptions.tables';
@@ -90,7 +91,7 @@ export class OnSiteSalesService {
     }
 
     const party = await this.partyOf(tx, cashier, request);
-    const priced = await reserveParty(tx, party, request, this.clock);
+    const priced = await priceForSale(tx, party, request, this.clock.read());
     const {total} = priced.sale;
     checkAgreedTotal(total, request.expectedTotal ?? total);
     if (party.newcomer) {
