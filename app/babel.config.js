@@ -1,3 +1,9 @@
+const {devDependencies} = require('./package.json');
+
+// Told the version, Babel imports its helpers instead of copying them into
+// each module.
+const runtime = {enableBabelRuntime: devDependencies['@babel/runtime']};
+
 const settings = {
   allowlist: ['DOUZ_SERVER_URL'],
   allowUndefined: false,
@@ -5,7 +11,7 @@ const settings = {
 };
 
 module.exports = {
-  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+  presets: [['module:@react-native/babel-preset', runtime], 'nativewind/babel'],
   // zod is written with `export * as`, which the preset leaves alone.
   plugins: ['@babel/plugin-transform-export-namespace-from'],
   overrides: [
