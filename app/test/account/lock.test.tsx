@@ -1,5 +1,5 @@
 import {MINUTE} from '@douz/domain/rules/time';
-import {screen, waitFor} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {
   answer,
   appOnProfile,
@@ -10,6 +10,7 @@ import {
   signInWith,
   tabBar,
   type,
+  verifierSaved,
 } from './steps';
 
 const LOCKED = 'Douz is locked';
@@ -19,9 +20,7 @@ async function protectedApp() {
   await signInWith(nadia.email, nadia.password);
   await press('Turn on');
   await answer(app, 'biometricPrompt', 'confirmed');
-  await waitFor(async () =>
-    expect(await app.device.secureStorage.getItem('verifier')).not.toBeNull(),
-  );
+  await verifierSaved(app);
   return app;
 }
 

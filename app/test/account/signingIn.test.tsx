@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {checkOnPhone} from '../../src/utils/lock/verifier';
 import {renderApp} from '../support/renderApp';
 import {
   appWithAccount,
@@ -11,6 +12,7 @@ import {
   tabBar,
   type,
   typeLastCode,
+  verifierSaved,
 } from './steps';
 
 async function fillSignUp(app, birthDate = nadia.birthDate) {
@@ -41,7 +43,7 @@ test('a double tap signs up once, and the code outlives a restart', async () => 
   );
 });
 
-test('the password typed at sign-up is never saved on the phone', async () => {
+test('the password typed at sign-up is kept only as a verifier', async () => {
   const app = await renderApp();
   await fillSignUp(app);
   await press('Continue');
@@ -49,6 +51,10 @@ test('the password typed at sign-up is never saved on the phone', async () => {
   const saved = await app.device.storage.getItem('pendingCode');
   expect(saved).toContain(nadia.email);
   expect(saved).not.toContain(nadia.password);
+
+  await typeLastCode(app);
+  await verifierSaved(app);
+  expect(await checkOnPhone(app.device, nadia.password)).toBe('right');
 });
 
 test('a minor is refused, and leaving asks before the form is lost', async () => {

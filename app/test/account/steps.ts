@@ -64,6 +64,12 @@ export async function appOnProfile() {
   return app;
 }
 
+export function verifierSaved({device}) {
+  return waitFor(async () =>
+    expect(await device.secureStorage.getItem('verifier')).not.toBeNull(),
+  );
+}
+
 export async function savedAccount(app) {
   return (await app.holder.http.get('/account')).data;
 }

@@ -6,9 +6,10 @@ import {useTranslation} from 'react-i18next';
 import {IconButton} from '../Button/IconButton';
 import {TextField, type TextFieldProps} from './TextField';
 
-export function PasswordField<Values extends FieldValues, Output>(
-  props: TextFieldProps<Values, Output>,
-) {
+export function PasswordField<Values extends FieldValues, Output>({
+  isNew,
+  ...field
+}: TextFieldProps<Values, Output> & {isNew?: boolean}) {
   const {t} = useTranslation();
   const [isShown, setShown] = useState(false);
   return (
@@ -17,7 +18,8 @@ export function PasswordField<Values extends FieldValues, Output>(
       secureTextEntry={!isShown}
       autoCapitalize="none"
       autoCorrect={false}
-      autoComplete="current-password"
+      autoComplete={isNew ? 'new-password' : 'current-password'}
+      hint={isNew ? t('fields.newPasswordHint') : undefined}
       end={
         <IconButton
           variant="plain"
@@ -26,7 +28,7 @@ export function PasswordField<Values extends FieldValues, Output>(
           onPress={() => setShown(!isShown)}
         />
       }
-      {...props}
+      {...field}
     />
   );
 }

@@ -1,3 +1,4 @@
+import {noop} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {CodeField} from '../../components/Field/CodeField';
 import {ResendCode} from '../../components/Form/ResendCode';
@@ -6,6 +7,7 @@ import {useCodeForm} from '../../components/Form/useCodeForm';
 import {useFormat} from '../../i18n/useFormat';
 import type {ScreenProps} from '../../navigation/params';
 import {forgetPendingCode, usePendingCode} from '../../store/pendingCode';
+import {useCheckPassword} from '../../utils/hooks/account';
 import {useVerifyCode} from '../../utils/hooks/auth';
 import {rememberPassword} from '../../utils/lock/rememberPassword';
 import {AuthFrame} from './AuthFrame';
@@ -16,13 +18,17 @@ export function EnterCode({route, navigation}: ScreenProps<'EnterCode'>) {
   const {t} = useTranslation();
   const format = useFormat();
   const verifyCode = useVerifyCode();
+  const checkPassword = useCheckPassword();
   useKeepPending(pending);
   const {form, submission} = useCodeForm(pending, async answer => {
     const {password} = usePendingCode.getState();
     await verifyCode.mutateAsync(answer);
     forgetPendingCode();
     if (password) {
-      rememberPassword(password);
+      // A sign-up with a known address opens that account, and keeps its password.
+      checkPassword
+        .mutateAsync({password})
+        .then(() => rememberPassword(password), noop);
     }
   });
 

@@ -56,8 +56,7 @@ export function NewPassword({route, navigation}: ScreenProps<'NewPassword'>) {
         control={form.control}
         name="password"
         label={t('fields.newPassword')}
-        hint={t('fields.newPasswordHint')}
-        autoComplete="new-password"
+        isNew
         returnKeyType="go"
         onSubmitEditing={submission.submit}
       />

@@ -82,8 +82,7 @@ export function SignUp() {
         control={control}
         name="password"
         label={t('fields.password')}
-        hint={t('fields.newPasswordHint')}
-        autoComplete="new-password"
+        isNew
         returnKeyType="go"
         onSubmitEditing={submission.submit}
       />

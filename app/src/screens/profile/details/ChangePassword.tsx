@@ -49,8 +49,7 @@ export function ChangePassword() {
         control={form.control}
         name="password"
         label={t('fields.newPassword')}
-        hint={t('fields.newPasswordHint')}
-        autoComplete="new-password"
+        isNew
         returnKeyType="go"
         onSubmitEditing={submission.submit}
       />
