@@ -35,7 +35,8 @@ describe.each(Object.entries({en, fr, ar}))('%s', (language, tree) => {
 
   test('has no empty text, and the placeholders of the English', () => {
     const faulty = [...texts].filter(([key, text]) => {
-      const model = english.get(key.replace(PLURAL, '_other'));
+      const model =
+        english.get(key) ?? english.get(key.replace(PLURAL, '_other'));
       return (
         !text.trim() ||
         placeholdersOf(text).join() !== placeholdersOf(model).join()

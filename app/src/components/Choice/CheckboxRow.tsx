@@ -24,6 +24,10 @@ export function CheckboxRow({
   onPress,
   disabled,
 }: Props) {
+  // A disabled row fades only a little: its detail says why it is disabled.
+  const emptyBox = disabled
+    ? 'border-quiet bg-quiet'
+    : 'border-outline bg-transparent';
   return (
     <Pressable
       role="checkbox"
@@ -32,12 +36,12 @@ export function CheckboxRow({
       onPress={onPress}
       className={clsx(
         'min-h-12 flex-row items-center gap-3 py-1',
-        disabled ? 'opacity-60 active:opacity-60' : 'active:opacity-70',
+        disabled ? 'opacity-80 active:opacity-80' : 'active:opacity-70',
       )}>
       <View
         className={clsx(
           'h-6 w-6 items-center justify-center rounded-lg border-2',
-          checked ? 'border-lime bg-lime' : 'border-outline bg-transparent',
+          checked ? 'border-lime bg-lime' : emptyBox,
         )}>
         {checked && <Icon glyph={Tick} size={18} colour="on-hue" />}
       </View>

@@ -1,10 +1,15 @@
-import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import type {Ref} from 'react';
 import {View} from 'react-native';
 import {Screen} from './Screen';
 import {useScrolling, type ScrollingFrameProps} from './useScrolling';
 
 type Props<Item> = ScrollingFrameProps &
-  Omit<FlashListProps<Item>, 'onRefresh'>;
+  Omit<FlashListProps<Item>, 'onRefresh'> & {ref?: Ref<FlashListRef<Item>>};
 
 // A list that is sorted or filtered afresh must not follow its old first row.
 const UNANCHORED = {disabled: true};

@@ -12,11 +12,18 @@ import {
 import {useTheme} from '../../theme/useTheme';
 import {withArabicRuns} from './withArabicRuns';
 
+// The phones swap left and right in a right-to-left layout; a browser does not.
+const SIDES = {
+  ltr: {start: 'text-left', end: 'text-right'},
+  rtl: {start: 'text-left web:text-right', end: 'text-right web:text-left'},
+};
+
 interface Props extends TextProps {
   variant?: TextVariant;
   colour?: ColourRole;
   weight?: Weight;
   centred?: boolean;
+  atEnd?: boolean;
 }
 
 export function Text({
@@ -24,6 +31,7 @@ export function Text({
   colour = 'ink',
   weight = weightOf(variant),
   centred,
+  atEnd,
   className,
   style,
   children,
@@ -32,8 +40,7 @@ export function Text({
   const {palette} = useTheme();
   const {direction, isRtl} = useLanguage();
   const isHeading = variant === 'heading' || variant === 'section';
-  // The phones swap left and right in a right-to-left layout; a browser does not.
-  const atStart = isRtl ? 'text-left web:text-right' : 'text-left';
+  const side = SIDES[direction][atEnd ? 'end' : 'start'];
   const writingDirection =
     typeof children === 'string'
       ? directionOfText(children, direction)
@@ -42,7 +49,7 @@ export function Text({
     <NativeText
       role={isHeading ? 'heading' : undefined}
       maxFontSizeMultiplier={2}
-      className={clsx(centred ? 'text-center' : atStart, className)}
+      className={clsx(centred ? 'text-center' : side, className)}
       style={[
         typeStyle(variant, isRtl ? 'arabic' : 'latin', weight),
         {color: palette[colour], writingDirection},

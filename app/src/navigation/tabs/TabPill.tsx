@@ -1,11 +1,13 @@
 import {clsx} from 'clsx';
 import type {PropsWithChildren} from 'react';
-import {Pressable, StyleSheet} from 'react-native';
+import {Pressable, StyleSheet, useWindowDimensions} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {Text} from '../../components/Text/Text';
 import {MOTION_MS} from '../../theme/metrics';
 
 const WIDEST_LABEL = 120;
+/** On a narrower phone, the longest label leaves no room for its icon. */
+const ROOMY_WIDTH = 360;
 
 interface Props extends PropsWithChildren {
   label: string;
@@ -15,6 +17,7 @@ interface Props extends PropsWithChildren {
 
 /** An icon that widens into an ink pill with its label when it is chosen. */
 export function TabPill({label, selected, onPress, children}: Props) {
+  const hasIcon = useWindowDimensions().width >= ROOMY_WIDTH || !selected;
   const widening = useAnimatedStyle(() => ({
     maxWidth: withTiming(selected ? WIDEST_LABEL : 0, {duration: MOTION_MS}),
     opacity: selected ? withTiming(1, {duration: MOTION_MS}) : 0,
@@ -28,10 +31,10 @@ export function TabPill({label, selected, onPress, children}: Props) {
       accessibilityLargeContentTitle={label}
       onPress={onPress}
       className={clsx(
-        'h-12 min-w-11 grow flex-row items-center justify-center rounded-full active:opacity-70',
-        selected ? 'shrink bg-action px-2' : 'shrink bg-transparent px-0',
+        'h-12 min-w-11 shrink grow flex-row items-center justify-center rounded-full active:opacity-70',
+        selected ? 'bg-action px-2' : 'bg-transparent px-0',
       )}>
-      {children}
+      {hasIcon && children}
       <Animated.View aria-hidden style={[styles.label, widening]}>
         <Text
           variant="small"
@@ -39,7 +42,7 @@ export function TabPill({label, selected, onPress, children}: Props) {
           colour="on-action"
           numberOfLines={1}
           allowFontScaling={false}
-          className="ms-1.5">
+          className={hasIcon ? 'ms-1.5' : 'ms-0'}>
           {label}
         </Text>
       </Animated.View>
