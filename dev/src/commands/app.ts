@@ -1,5 +1,5 @@
+import {loopbackUrl} from '../server/listen';
 import {startLiveSite} from '../web/live-site';
-import {siteUrl} from '../web/site';
 import {announce} from './announce';
 import {keep, runCommand} from './lifetime';
 import {portFor} from './ports';
@@ -9,5 +9,5 @@ runCommand(async () => {
   const port = await portFor('WEB_PORT');
   const site = await keep(startLiveSite(port));
   await site.built;
-  announce(`Open ${siteUrl(port)}`);
+  announce(`Open ${loopbackUrl(port)}`);
 });

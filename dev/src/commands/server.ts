@@ -1,12 +1,9 @@
 import {team} from '../sample/staff';
 import {announce} from './announce';
 import {runCommand} from './lifetime';
-import {reachDatabase, startSampleServer} from './sample-server';
+import {serverOptions, startSampleServer} from './sample-server';
 
 runCommand(async () => {
-  const {addresses} = await startSampleServer(await reachDatabase());
-  announce(
-    `The API is at ${addresses.apiUrl}, the dev controls at ${addresses.controlsUrl}`,
-    team,
-  );
+  const {apiUrl, controlsUrl} = await startSampleServer(await serverOptions());
+  announce(`The API is at ${apiUrl}, the dev controls at ${controlsUrl}`, team);
 });

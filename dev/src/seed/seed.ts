@@ -1,12 +1,16 @@
 import {randomUUID} from 'node:crypto';
 import {toCentimes} from '@douz/domain/rules/money';
+import {MINUTE} from '@douz/domain/rules/time';
 import {facilities} from '@douz/server/catalogue/catalogue.tables';
 import {Database} from '@douz/server/database/database';
+import {migrateDatabase} from '@douz/server/database/migrate';
 import {SettlementService} from '@douz/server/payments/settlement.service';
 import {hashPassword} from '@douz/server/secrets/passwords';
 import {staff} from '@douz/server/staff/staff.tables';
+import {drizzle} from 'drizzle-orm/node-postgres';
 import type {CardPayer} from '../backstage/backstage';
 import {readClock} from '../backstage/time';
+import {awaitDelivery} from '../inbox/delivery';
 import {playHistory} from '../sample/history';
 import {SAMPLE_PASSWORD} from '../sample/logins';
 import {sampleNetwork} from '../sample/network';
@@ -42,21 +46,30 @@ export async function seedNetwork({
   });
 }
 
-/**
- * Migrates, and loads the samples into a database that has no facility and no
- * staff. It runs its own server, so that no caller meets the clock in the past.
- */
+async function isEmpty(databaseUrl: string): Promise<boolean> {
+  const db = drizzle(databaseUrl);
+  try {
+    return (await db.$count(facilities)) + (await db.$count(staff)) === 0;
+  } finally {
+    await db.$client.end();
+  }
+}
+
+/** Migrates, and loads the samples into a database with no facility and no staff. */
 export async function seedIfEmpty(databaseUrl: string): Promise<void> {
+  await migrateDatabase(databaseUrl);
+  if (!(await isEmpty(databaseUrl))) {
+    return;
+  }
+  // A server of its own: nobody else meets its clock in the past, or its mail.
   const seeder = await startDevServer({
     databaseUrl,
     env: {SCHEDULED_JOBS: 'false'},
   });
   try {
-    const db = seeder.server.get<Database>(Database);
-    if ((await db.$count(facilities)) + (await db.$count(staff)) === 0) {
-      await seedNetwork(seeder);
-      await playHistory(seeder.backstage, cardPayerOf(seeder));
-    }
+    await seedNetwork(seeder);
+    await playHistory(seeder.backstage, cardPayerOf(seeder));
+    await awaitDelivery(seeder.server, MINUTE);
   } finally {
     await seeder.stop();
   }

@@ -3,10 +3,10 @@ import {devControls} from './controls';
 import {listen} from './listen';
 import {startStack, type StackOptions} from './stack';
 
+export type DevServerOptions = StackOptions & {controlsPort?: number};
+
 /** The real server, its stand-ins and the dev controls. */
-export async function startDevServer(
-  options: StackOptions & {controlsPort?: number},
-) {
+export async function startDevServer(options: DevServerOptions) {
   const stack = await startStack(options);
   const controls = await listen(devControls(stack), options.controlsPort);
   const addresses = {apiUrl: stack.url, controlsUrl: controls.url};

@@ -6,9 +6,7 @@ import {Router} from 'express';
 import {createProxyMiddleware} from 'http-proxy-middleware';
 import type {ServerAddresses} from '../backstage/server-backstage';
 import {ASSETS_PATH, CONTROLS_PATH, LOCAL_PAYMENT_PATH} from '../paths';
-import {LOOPBACK} from '../server/loopback';
-
-export const siteUrl = (port?: number) => `http://${LOOPBACK}:${port}`;
+import {loopbackUrl} from '../server/listen';
 
 const page = (name: string) =>
   fileURLToPath(new URL(`${name}.html`, import.meta.url));
@@ -42,7 +40,7 @@ export function siteRoutes(upstream?: ServerAddresses): Router {
   return Router()
     .get('/', ({hostname, socket, url}, response) =>
       hostname === 'localhost'
-        ? response.redirect(siteUrl(socket.localPort) + url)
+        ? response.redirect(loopbackUrl(socket.localPort) + url)
         : response.sendFile(page('index')),
     )
     .use(upstream ? proxyTo(upstream) : localPaymentPages());

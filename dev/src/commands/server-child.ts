@@ -1,0 +1,4 @@
+import {runAsChild} from './child';
+import {startSampleServer} from './sample-server';
+
+runAsChild(startSampleServer);
