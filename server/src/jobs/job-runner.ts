@@ -1,35 +1,28 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+import {SECOND} from '@douz/domain/rules/time';
 import {
   Inject,
   Injectable,
   type OnApplicationBootstrap,
-  type OnApplicationShutdown,
+  type OnModuleDestroy,
 } from '@nestjs/common';
-import {Logger, parseCronItems, run, type Runner} from 'graphile-worker';
+import type {Runner} from 'graphile-worker';
 import {LONGEST_SILENCE, openPool} from '../database/database';
 import {LOG, summaryOf, type Log} from '../monitoring/log';
-import {jobAttempts} from '../monitoring/metrics';
 import {SETTINGS, type Settings} from '../settings/settings';
-import {JobHandlers, type JobHandler} from './job-handlers';
+import {JobHandlers} from './job-handlers';
 import {Scheduled} from './on-job';
+import {JOBS_AT_ONCE, startRunner} from './start-runner';
 
-const JOBS_AT_ONCE = 3;
+const RESTART_DELAY = 2 * SECOND;
 
-/** A worker that loses the database exits, and by default takes the others with it. */
-const replaceLostWorkers: GraphileConfig.Plugin = {
-  name: 'ReplaceLostWorkers',
-  worker: {
-    middleware: {
-      poolWorkerPrematureExit: (_next, event) => event.replaceWithNewWorker(),
-    },
-  },
-};
-
+/** Works the queue for as long as the server runs. */
 @Injectable()
-export class JobRunner
-  implements OnApplicationBootstrap, OnApplicationShutdown
-{
+export class JobRunner implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly pool;
-  private runner?: Runner;
+  private readonly shutdown = new AbortController();
+  private running?: Promise<void>;
+  private lostRunnerIds: string[] = [];
 
   constructor(
     private readonly handlers: JobHandlers,
@@ -42,40 +35,14 @@ export class JobRunner
     });
   }
 
-  async onApplicationBootstrap(): Promise<void> {
-    const handlers = this.handlers.list();
-    const schedule = handlers.flatMap(({name, everyMinutes}) =>
-      everyMinutes && this.settings.scheduledJobs
-        ? {
-            task: name,
-            match: `*/${everyMinutes} * * * *`,
-            options: {jobKey: name},
-          }
-        : [],
-    );
-    this.runner = await run({
-      pgPool: this.pool,
-      concurrency: JOBS_AT_ONCE,
-      noHandleSignals: true,
-      preset: {plugins: [replaceLostWorkers]},
-      parsedCronItems: parseCronItems(schedule),
-      taskList: Object.fromEntries(
-        handlers.map(handler => [
-          handler.name,
-          (payload: unknown) => this.attempt(handler, payload),
-        ]),
-      ),
-      logger: new Logger(() => (level, message, details) => {
-        // `attempt` has already logged a job's own failure.
-        if (level === 'error' && !details?.failure) {
-          this.log.warn(message);
-        }
-      }),
-    });
+  onApplicationBootstrap(): void {
+    this.running = this.keepRunning();
   }
 
-  async onApplicationShutdown(): Promise<void> {
-    await this.runner?.stop();
+  /** Comes before the mailer and the printer close, so the jobs in hand can finish. */
+  async onModuleDestroy(): Promise<void> {
+    this.shutdown.abort();
+    await this.running;
     await this.pool.end();
   }
 
@@ -85,23 +52,52 @@ export class JobRunner
    */
   @Scheduled('free_abandoned_jobs', 1)
   async freeAbandonedJobs(): Promise<void> {
-    await this.pool.query(`
-      select graphile_worker.force_unlock_workers(array(
+    await this.pool.query(
+      `select graphile_worker.force_unlock_workers(array(
         select distinct locked_by from graphile_worker.jobs
-        where locked_at < now() - interval '3 minutes'
-      ))`);
+        where locked_by = any($1) or locked_at < now() - interval '3 minutes'
+      ))`,
+      [this.lostRunnerIds],
+    );
+    this.lostRunnerIds = [];
   }
 
-  private async attempt(handler: JobHandler, payload: unknown): Promise<void> {
-    const {name} = handler;
-    try {
-      await handler.run(payload);
-      jobAttempts.inc({name, outcome: 'done'});
-    } catch (err) {
-      jobAttempts.inc({name, outcome: 'failed'});
-      this.log.warn({err, job: name}, 'A job failed and will be tried again');
-      // The queue stores this message.
-      throw new Error(summaryOf(err));
+  /** A runner that loses the database stops, and another takes over. */
+  private async keepRunning(): Promise<void> {
+    const {signal} = this.shutdown;
+    while (!signal.aborted) {
+      try {
+        await this.freeAbandonedJobs();
+        await this.untilStopped(
+          await startRunner(
+            this.pool,
+            this.handlers.list(),
+            this.settings,
+            this.log,
+          ),
+        );
+      } catch (error) {
+        this.log.warn({reason: summaryOf(error)}, 'Jobs cannot run for now');
+      }
+      await sleep(RESTART_DELAY, undefined, {signal}).catch(() => {});
     }
+  }
+
+  private async untilStopped(runner: Runner): Promise<void> {
+    const {signal} = this.shutdown;
+    // It refuses if it has already begun to stop itself.
+    const stop = () => runner.stop().catch(() => {});
+    runner.events.once('pool:release', ({workerPool}) =>
+      this.lostRunnerIds.push(workerPool.id),
+    );
+    // It would keep the failure of its first look at the queue for ever.
+    runner.events.once('worker:getJob:error', () => setImmediate(stop));
+    if (signal.aborted) {
+      return stop();
+    }
+    signal.addEventListener('abort', stop);
+    await runner.promise.finally(() =>
+      signal.removeEventListener('abort', stop),
+    );
   }
 }

@@ -1,9 +1,13 @@
+import {existsSync} from 'node:fs';
 import {isOutage} from '../database/outage';
 import {summaryOf} from '../monitoring/log';
 
-/** Runs an entry point. A failure ends it with words for whoever started it. */
+/** Runs an entry point, with `.env` read. A failure ends it with words for whoever started it. */
 export async function runProgram(program: () => Promise<void>): Promise<void> {
   try {
+    if (existsSync('.env')) {
+      process.loadEnvFile('.env');
+    }
     await program();
   } catch (error) {
     const cause = error instanceof Error ? (error.cause ?? error) : error;

@@ -13,7 +13,7 @@ import {
 } from './values';
 
 // With more, the default pools would pass PostgreSQL's default of 100 connections.
-const MOST_DEFAULT_PROCESSES = 8;
+const MOST_DEFAULT_PROCESSES = 6;
 
 const text = z.string();
 const port = wholeNumber(1, 65535);

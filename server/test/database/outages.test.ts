@@ -8,6 +8,7 @@ import {
   inject,
   onTestFinished,
   test,
+  vi,
 } from 'vitest';
 import {
   Database,
@@ -16,7 +17,9 @@ import {
   openPool,
 } from '../../src/database/database';
 import {isOutage} from '../../src/database/outage';
-import {signUp} from '../accounts/holders';
+import {Mailer} from '../../src/notifications/mailer';
+import {applicant, signUp} from '../accounts/holders';
+import {patiently} from '../production/deployment';
 import {addMember} from '../support/callers';
 import {clientOf, refused} from '../support/client';
 import {startDatabaseLink} from '../support/database-link';
@@ -65,6 +68,49 @@ test('without its database the server answers 503, then recovers unaided, jobs i
   link.restore();
   expect((await member.get('/health')).status).toBe(200);
   expect(await signUp(world)).toMatchObject({self: {relation: 'self'}});
+});
+
+test.each(['succeeds', 'fails'])(
+  'a job that %s while the database is away runs again afterwards',
+  async outcome => {
+    const world = await startServer();
+    const send = vi
+      .spyOn(world.server.get(Mailer), 'send')
+      .mockImplementationOnce(async () => {
+        link.cut();
+        if (outcome === 'fails') {
+          throw new Error('The mail server is down too.');
+        }
+      });
+    await world.anyone.post('/auth/signup', applicant());
+    await vi.waitUntil(
+      () => send.mock.calls.length && link.refusals() >= 5,
+      patiently,
+    );
+
+    link.restore();
+    await expect.poll(world.inbox.messages, patiently).toHaveLength(1);
+  },
+);
+
+test('a server that stops finishes the job in hand and records it', async () => {
+  const stack = await startStack({databaseUrl, env: {SCHEDULED_JOBS: 'false'}});
+  const mailer = stack.server.get(Mailer);
+  const stopped = new Promise(resolve => {
+    vi.spyOn(mailer, 'send').mockImplementationOnce((...letter) => {
+      resolve(stack.stop());
+      return mailer.send(...letter);
+    });
+  });
+  await clientOf(stack.url).post('/auth/signup', applicant());
+  await stopped;
+
+  const pool = openPool(databaseUrl);
+  onTestFinished(() => pool.end());
+  expect(stack.inbox.messages()).toHaveLength(1);
+  expect((await pool.query('select from graphile_worker.jobs')).rows).toEqual(
+    [],
+  );
 });
 
 test('a row that stays locked gives 503 and not an endless wait', async () => {

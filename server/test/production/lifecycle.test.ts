@@ -15,8 +15,9 @@ const settings = (more = {}) => ({
   ...more,
 });
 
+// A connection made as the last process stops listening is left open until the end.
 const isHealthy = ({url}) =>
-  fetch(`${url}/health`).then(
+  fetch(`${url}/health`, {signal: AbortSignal.timeout(10_000)}).then(
     ({ok}) => ok,
     () => false,
   );

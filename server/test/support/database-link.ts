@@ -7,9 +7,11 @@ export async function startDatabaseLink(databaseUrl) {
   const target = new URL(databaseUrl);
   const sockets = new Set();
   let isCut = false;
+  let refusals = 0;
 
   const relay = createServer(caller => {
     if (isCut) {
+      refusals += 1;
       caller.resetAndDestroy();
       return;
     }
@@ -33,6 +35,7 @@ export async function startDatabaseLink(databaseUrl) {
 
   function cut() {
     isCut = true;
+    refusals = 0;
     sockets.forEach(socket => socket.destroy());
   }
   return {
@@ -40,6 +43,8 @@ export async function startDatabaseLink(databaseUrl) {
       host: `${LOOPBACK}:${relay.address().port}`,
     }).href,
     cut,
+    /** How many connections were turned away since the cut. */
+    refusals: () => refusals,
     restore: () => (isCut = false),
     /** The open connections swallow all they are sent. New ones work. */
     hang: () => sockets.forEach(socket => socket.unpipe().resume()),

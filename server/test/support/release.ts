@@ -11,7 +11,7 @@ const ROOT = join(import.meta.dirname, '../../..');
 const VITE = join(ROOT, 'node_modules/vite/bin/vite.js');
 
 /** A Node process that sees only the given settings. */
-function launch(args, env, cwd?) {
+function launch(args, env, cwd) {
   const child = spawn(process.execPath, args, {env, cwd});
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
@@ -48,7 +48,7 @@ export async function buildRelease(workspaces = ['server']) {
   const launched = [];
 
   function run(program, env = {}, args = []) {
-    launched.push(launch([join(dist, program), ...args], env));
+    launched.push(launch([join(dist, program), ...args], env, folder));
     return launched.at(-1);
   }
 
