@@ -1,9 +1,10 @@
-import {noop} from '@tanstack/react-query';
 import {create} from 'zustand';
 import {getDevice} from '../device/DeviceProvider';
 
 const TOKEN_KEY = 'session';
-const INSTALLED_KEY = 'installed';
+// The keychain outlives an uninstall and plain storage does not, so a token
+// counts only with this mark beside it.
+const MARK_KEY = 'signed-in';
 
 type SessionEnd = 'signed_out' | 'expired' | 'deleted';
 
@@ -21,12 +22,8 @@ export function useSignedIn(): boolean {
 
 async function storedToken(): Promise<string | null> {
   const {storage, secureStorage} = getDevice();
-  if (!(await storage.getItem(INSTALLED_KEY))) {
-    // The keychain outlives an uninstall, and the phone may have changed hands.
-    await secureStorage.clear();
-    await storage.setItem(INSTALLED_KEY, 'yes');
-  }
-  return secureStorage.getItem(TOKEN_KEY);
+  const isMarked = await storage.getItem(MARK_KEY);
+  return isMarked ? secureStorage.getItem(TOKEN_KEY) : null;
 }
 
 export async function restoreSession(): Promise<void> {
@@ -35,13 +32,23 @@ export async function restoreSession(): Promise<void> {
 }
 
 export async function beginSession(token: string): Promise<void> {
+  const {storage, secureStorage} = getDevice();
   // Without a keychain, the session lasts until the app is closed.
-  await getDevice().secureStorage.setItem(TOKEN_KEY, token).catch(noop);
+  await Promise.allSettled([
+    secureStorage.setItem(TOKEN_KEY, token),
+    storage.setItem(MARK_KEY, 'yes'),
+  ]);
   useSession.setState({token, ended: null});
 }
 
 export function endSession(ended: SessionEnd): void {
   useSession.setState({token: null, ended});
+}
+
+/** The token, and all else that the keychain holds. */
+export async function eraseSecrets(): Promise<void> {
+  const {storage, secureStorage} = getDevice();
+  await Promise.all([storage.removeItem(MARK_KEY), secureStorage.clear()]);
 }
 
 /** For a store that holds the family's data in memory. */

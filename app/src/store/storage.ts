@@ -1,3 +1,4 @@
+import {noop} from '@tanstack/react-query';
 import {createJSONStorage, type PersistOptions} from 'zustand/middleware';
 import {getDevice} from '../device/DeviceProvider';
 
@@ -15,7 +16,9 @@ export function savedAs<State extends object>(
     skipHydration: true,
     storage: createJSONStorage(() => ({
       getItem: key => getDevice().storage.getItem(key),
-      setItem: (key, value) => getDevice().storage.setItem(key, value),
+      // On a full disk, the store still works until the app is closed.
+      setItem: (key, value) =>
+        getDevice().storage.setItem(key, value).catch(noop),
       removeItem: key => getDevice().storage.removeItem(key),
     })),
     migrate: () => initial,

@@ -2,7 +2,7 @@ import type {QueryClient} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 import {useDevice} from '../../device/DeviceProvider';
 import {useClock} from '../../store/clock';
-import {restoreSession, useSignedIn} from '../../store/session';
+import {eraseSecrets, restoreSession, useSignedIn} from '../../store/session';
 import {forgetWizard, useWizard} from '../../store/wizard';
 import {
   forgetAnswers,
@@ -12,7 +12,7 @@ import {
 
 /** Loads what the phone holds, and keeps it for as long as the session lasts. */
 export function useSavedData(client: QueryClient): {isRestored: boolean} {
-  const {storage, secureStorage, files} = useDevice();
+  const {storage, files} = useDevice();
   const isSignedIn = useSignedIn();
   const [isRestored, setRestored] = useState(false);
 
@@ -32,14 +32,14 @@ export function useSavedData(client: QueryClient): {isRestored: boolean} {
     if (isSignedIn) {
       return keepSavingAnswers(client, storage);
     }
-    // This runs at launch too, which finishes a sign-out that was cut short.
+    // This runs at launch too: for a fresh install, or a sign-out cut short.
     forgetWizard();
     void Promise.allSettled([
-      secureStorage.clear(),
+      eraseSecrets(),
       forgetAnswers(client, storage),
       files.wipe(),
     ]);
-  }, [isRestored, isSignedIn, client, storage, secureStorage, files]);
+  }, [isRestored, isSignedIn, client, storage, files]);
 
   return {isRestored};
 }
