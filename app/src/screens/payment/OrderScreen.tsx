@@ -1,26 +1,32 @@
 import type {Order} from '@douz/domain/contracts/orders';
 import {isUnpaid} from '@douz/domain/rules/orders';
-import {SECOND} from '@douz/domain/rules/time';
 import {useTranslation} from 'react-i18next';
 import {ScrollScreen} from '../../components/Screen/ScrollScreen';
 import {QueryView} from '../../components/State/QueryView';
 import type {ScreenProps} from '../../navigation/params';
-import {useNow} from '../../utils/hooks/clock';
-import {orderAt, useOrder} from '../../utils/hooks/orders';
+import {useOrder} from '../../utils/hooks/orders';
 import {useEndOfPayment, usePaymentWatch} from '../../utils/hooks/payment';
 import {PaymentCode} from './code/PaymentCode';
 import {CardPending} from './outcome/CardPending';
 import {Failure} from './outcome/Failure';
+import {Outcome} from './outcome/Outcome';
 import {Success} from './outcome/Success';
 
 function UnpaidOrder({order, returned}: {order: Order; returned: boolean}) {
+  const {t} = useTranslation();
   const watch = usePaymentWatch(order);
-  // Offline, the deadline passes without a word from the server.
-  const present = orderAt(order, useNow(SECOND));
   const code = order.fatourati?.reference ?? order.paymentCode;
 
-  if (present.status === 'expired') {
-    return <Failure order={present} />;
+  if (watch.isOverdue) {
+    // Someone may have paid just in time, so only the server can say "expired".
+    return (
+      <Outcome
+        order={order}
+        outcome="pending"
+        title={t('payment.overdue.title')}
+        message={t('payment.overdue.message')}
+      />
+    );
   }
   return code ? (
     <PaymentCode {...{order, code}} />

@@ -38,10 +38,9 @@ export function ProcessorPage({url, onReturn}: Props) {
       </ScrollView>
     );
   }
+  // A page that sets no ground expects white, in the dark theme too.
   return (
-    <View
-      className="flex-1 overflow-hidden rounded-t-3xl"
-      style={{marginBottom: bottom}}>
+    <View className="flex-1 bg-code-paper" style={{marginBottom: bottom}}>
       {url.data ? (
         <HostedPage
           url={url.data}

@@ -15,7 +15,7 @@ import {putInList, refresh} from '../query/refresh';
 import {useNow} from './clock';
 import {useServices} from './services';
 
-export function orderAt(order: Order, now: Instant): Order {
+function orderAt(order: Order, now: Instant): Order {
   const deadline = Date.parse(order.expiresAt);
   return {...order, status: orderStatusAt(order.status, deadline, now)};
 }

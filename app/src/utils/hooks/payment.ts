@@ -6,6 +6,7 @@ import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 import {setPayingOrder, useWizard} from '../../store/wizard';
 import {keys} from '../query/keys';
+import {useNow} from './clock';
 import {useServices} from './services';
 
 const POLL_EVERY = 3 * SECOND;
@@ -26,7 +27,8 @@ export function usePaymentWatch(order: Order) {
   const {payments} = useServices();
   const client = useQueryClient();
   const [hasWaited, setWaited] = useState(false);
-  const isWatching = !hasWaited || collectorOf(order) !== 'cmi';
+  const isOverdue = useNow(SECOND) >= Date.parse(order.expiresAt);
+  const isWatching = !hasWaited || isOverdue || collectorOf(order) !== 'cmi';
 
   useEffect(() => {
     if (!hasWaited) {
@@ -48,7 +50,7 @@ export function usePaymentWatch(order: Order) {
     refetchInterval: POLL_EVERY,
   });
 
-  return {isWatching, watchAgain: () => setWaited(false)};
+  return {isWatching, isOverdue, watchAgain: () => setWaited(false)};
 }
 
 /** Reopens a payment that was under way when the app was last closed. */

@@ -19,7 +19,11 @@ export function TimeLeft({order}: {order: Order}) {
   const deadline = Date.parse(order.expiresAt);
   const whole = deadline - Date.parse(order.createdAt);
   const left = Math.min(whole, deadline - useNow(SECOND));
-  const minutes = Math.ceil(left / MINUTE);
+  const inMinutes = Math.ceil(left / MINUTE);
+  const hours = Math.floor(inMinutes / 60);
+  const minutes = inMinutes % 60;
+  const oneUnit = hours > 0 ? 'hours' : 'minutes';
+  const units = hours > 0 && minutes > 0 ? 'both' : oneUnit;
   const hue = left < URGENT ? 'warning' : 'violet';
 
   return (
@@ -28,11 +32,7 @@ export function TimeLeft({order}: {order: Order}) {
         <Icon glyph={Timer1} size={20} colour={inkOf(hue)} />
       </ProgressRing>
       <Caption
-        label={t(minutes < 60 ? 'payment.minutesLeft' : 'payment.hoursLeft', {
-          hours: Math.floor(minutes / 60),
-          minutes:
-            minutes < 60 ? minutes : String(minutes % 60).padStart(2, '0'),
-        })}
+        label={t(`payment.expiresIn.${units}`, {hours, minutes})}
         detail={t('payment.awaiting.deadline', {
           deadline: format.instant(deadline, zone),
         })}

@@ -3,15 +3,13 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button/Button';
 import {OnlineButton} from '../../../components/Button/OnlineButton';
-import {ResultCard} from '../../../components/cards/ResultCard';
 import {ScrollScreen} from '../../../components/Screen/ScrollScreen';
 import {useFormat} from '../../../i18n/useFormat';
 import {useZone} from '../../../utils/hooks/clock';
 import type {usePaymentWatch} from '../../../utils/hooks/payment';
 import {CancelOrder} from '../CancelOrder';
-import {RefundNotice} from '../RefundNotice';
-import {useOrderFacts} from '../useOrderFacts';
 import {Waiting} from '../Waiting';
+import {Outcome} from './Outcome';
 
 interface Props {
   order: Order;
@@ -25,7 +23,6 @@ export function CardPending({order, returned, watch}: Props) {
   const format = useFormat();
   const navigation = useNavigation();
   const zone = useZone();
-  const facts = useOrderFacts(order);
 
   if (returned && watch.isWatching) {
     return (
@@ -38,47 +35,33 @@ export function CardPending({order, returned, watch}: Props) {
     );
   }
   return (
-    <ScrollScreen
-      title={t('payment.title')}
-      footer={
-        <>
-          {returned ? (
-            <Button
-              label={t('payment.pending.check')}
-              onPress={watch.watchAgain}
-            />
-          ) : (
-            <OnlineButton
-              label={t('payment.pending.resume')}
-              offlineReason={t('payment.offline')}
-              onPress={() =>
-                navigation.dispatch(
-                  StackActions.replace('CardPayment', {orderId: order.id}),
-                )
-              }
-            />
-          )}
-          <CancelOrder order={order} />
-        </>
-      }>
-      <RefundNotice order={order} />
-      <ResultCard
-        outcome="pending"
-        title={t('payment.pending.title')}
-        message={t(
-          returned
-            ? 'payment.pending.unconfirmed'
-            : 'payment.pending.unfinished',
-        )}
-        amount={format.amount(order.total)}
-        facts={[
-          ...facts,
-          {
-            label: t('payment.pending.heldUntil'),
-            value: format.instant(order.expiresAt, zone, 'dayAndMonth'),
-          },
-        ]}
-      />
-    </ScrollScreen>
+    <Outcome
+      order={order}
+      outcome="pending"
+      title={t('payment.pending.title')}
+      message={t(
+        returned ? 'payment.pending.unconfirmed' : 'payment.pending.unfinished',
+      )}
+      facts={[
+        {
+          label: t('payment.pending.heldUntil'),
+          value: format.instant(order.expiresAt, zone, 'dayAndMonth'),
+        },
+      ]}>
+      {returned ? (
+        <Button label={t('payment.pending.check')} onPress={watch.watchAgain} />
+      ) : (
+        <OnlineButton
+          label={t('payment.pending.resume')}
+          offlineReason={t('payment.offline')}
+          onPress={() =>
+            navigation.dispatch(
+              StackActions.replace('CardPayment', {orderId: order.id}),
+            )
+          }
+        />
+      )}
+      <CancelOrder order={order} />
+    </Outcome>
   );
 }
