@@ -16,6 +16,9 @@ const REMEDIES: Partial<Record<ErrorCode, Step>> = {
   no_rate: 'people',
   not_found: 'people',
   slots_overlap: 'people',
+  already_renewed: 'summary',
+  period_over: 'summary',
+  renewal_closed: 'summary',
   price_changed: 'summary',
   promo_code_invalid: 'summary',
 };

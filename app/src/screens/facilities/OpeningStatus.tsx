@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import {Badge} from '../../components/Badge/Badge';
 import {Text} from '../../components/Text/Text';
 import {useFormat} from '../../i18n/useFormat';
+import {nextOpening} from '../../models/nextOpening';
 import {useNow, useZone} from '../../utils/hooks/clock';
 
 /** Whether a facility is open now, and when that changes. */
@@ -24,13 +25,16 @@ export function OpeningStatus({facility}: {facility: Facility}) {
       const date = format.date(closure.endDate, 'dayAndMonth');
       return t('facilities.closedUntil', {date});
     }
-    const [time] = facility.openingHours
-      .filter(
-        ({weekday, open}) => weekday === clock.weekday && open > clock.time,
-      )
-      .map(({open}) => open)
-      .sort();
-    return time && t('facilities.opensAt', {time});
+    const next = nextOpening(facility, clock);
+    if (!next) {
+      return undefined;
+    }
+    const {time, days, weekday} = next;
+    return days > 1
+      ? t('facilities.opensOn', {time, weekday: format.weekday(weekday)})
+      : t(days === 0 ? 'facilities.opensAt' : 'facilities.opensTomorrow', {
+          time,
+        });
   }
 
   return (

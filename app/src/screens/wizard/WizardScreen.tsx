@@ -10,7 +10,7 @@ import {useWizard} from '../../store/wizard';
 import {useFacilityOffer} from '../../utils/hooks/catalogue';
 import {MethodStep} from './MethodStep';
 import {PeopleStep} from './people/PeopleStep';
-import {PlanStep} from './PlanStep';
+import {PlanStep} from './plan/PlanStep';
 import {SlotsStep} from './slots/SlotsStep';
 import {SummaryStep} from './summary/SummaryStep';
 

@@ -1,5 +1,13 @@
 import type {Promotion} from '@douz/domain/contracts/catalogue';
-import {useCallback, useDeferredValue, useMemo, useState} from 'react';
+import type {FlashListRef} from '@shopify/flash-list';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyArt} from '../../../assets/empty/EmptyArt';
 import {Button} from '../../../components/Button/Button';
@@ -33,6 +41,12 @@ export function FacilityList({promotion, ...frame}: Props) {
     [directory, sought, activityId],
   );
 
+  const list = useRef<FlashListRef<Listing>>(null);
+  useEffect(
+    () => list.current?.scrollToTop({animated: false}),
+    [sought, activityId],
+  );
+
   const promotionId = promotion?.id;
   const renderRow = useCallback(
     ({item}: {item: Listing}) => (
@@ -50,6 +64,7 @@ export function FacilityList({promotion, ...frame}: Props) {
   return (
     <ListScreen
       {...frame}
+      ref={list}
       pinned={
         <>
           <SearchBox

@@ -6,6 +6,7 @@ import {CheckboxRow} from '../../../components/Choice/CheckboxRow';
 import {Text} from '../../../components/Text/Text';
 import {useFormat} from '../../../i18n/useFormat';
 import type {Admission} from '../../../models/eligibility';
+import {useIsCramped} from '../../../theme/useIsCramped';
 import {useToday} from '../../../utils/hooks/clock';
 
 interface Props {
@@ -18,13 +19,15 @@ interface Props {
 export function PersonRow({person, admission, ...row}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
-  const age = ageOn(person.birthDate, useToday());
+  const isCramped = useIsCramped();
+  const today = useToday();
+  const age = t('wizard.age', {count: ageOn(person.birthDate, today)});
   const isOpen = admission.state === 'open';
 
   function detail() {
     switch (admission.state) {
       case 'open':
-        return t('wizard.age', {count: age});
+        return isCramped ? `${age} · ${format.amount(admission.price)}` : age;
       case 'no_rate':
         return t('errors.no_rate');
       case 'clash':
@@ -47,7 +50,8 @@ export function PersonRow({person, admission, ...row}: Props) {
       detail={detail()}
       disabled={!isOpen}
       end={
-        isOpen && (
+        isOpen &&
+        !isCramped && (
           <Text variant="title" colour="violet-ink">
             {format.amount(admission.price)}
           </Text>

@@ -9,6 +9,7 @@ import {basketOf} from '../../../models/draft';
 import {hasRemedy} from '../../../models/setbacks';
 import {editDraft, noteFailure} from '../../../store/wizard';
 import {useQuote} from '../../../utils/hooks/orders';
+import {PendingOrders} from '../../payment/PendingOrders';
 import {StepFrame, type StepProps} from '../StepFrame';
 import {ChosenPlan} from './ChosenPlan';
 import {PromoCode} from './PromoCode';
@@ -22,7 +23,7 @@ export function SummaryStep(props: StepProps) {
   const query = useQuote(basketOf(draft));
   const {error} = query;
   const quoted =
-    query.isSuccess && !query.isPlaceholderData ? query.data : undefined;
+    hasRemedy(error) || query.isPlaceholderData ? undefined : query.data;
   const promoForm = usePromoCodeForm(draft, quoted?.total);
 
   useEffect(() => {
@@ -65,6 +66,7 @@ export function SummaryStep(props: StepProps) {
           : undefined
       }
       outcome={quoted && {agreedTotal: quoted.total}}>
+      {draft.setback === 'already_renewed' && <PendingOrders />}
       {hasRemedy(error) ? (
         // Only a renewal stays here when refused: it has no earlier step.
         <Button

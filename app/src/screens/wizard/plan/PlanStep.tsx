@@ -1,36 +1,16 @@
 import type {Plan} from '@douz/domain/contracts/catalogue';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {OptionPill} from '../../components/Choice/OptionPill';
-import {Surface} from '../../components/Surface/Surface';
-import {Text} from '../../components/Text/Text';
-import {useFormat} from '../../i18n/useFormat';
-import {editDraft} from '../../store/wizard';
-import {useActivitiesAt} from '../../utils/hooks/catalogue';
-import {ActivityChips} from '../facilities/plans/ActivityChips';
-import {plansFor, planTerms} from '../facilities/plans/plans';
-import {Rates} from '../facilities/plans/Rates';
-import {StepFrame, type StepProps} from './StepFrame';
-
-function LowestPrice({plan}: {plan: Plan}) {
-  const {t} = useTranslation();
-  const format = useFormat();
-  const prices = new Set(plan.priceBands.map(band => band.price));
-  return (
-    prices.size > 0 && (
-      <View className="items-end">
-        {prices.size > 1 && (
-          <Text variant="small" colour="ink-soft">
-            {t('wizard.plan.from')}
-          </Text>
-        )}
-        <Text variant="title" colour="violet-ink">
-          {format.amount(Math.min(...prices))}
-        </Text>
-      </View>
-    )
-  );
-}
+import {Surface} from '../../../components/Surface/Surface';
+import {Text} from '../../../components/Text/Text';
+import {useFormat} from '../../../i18n/useFormat';
+import {editDraft} from '../../../store/wizard';
+import {useActivitiesAt} from '../../../utils/hooks/catalogue';
+import {ActivityChips} from '../../facilities/plans/ActivityChips';
+import {plansFor} from '../../facilities/plans/plans';
+import {Rates} from '../../facilities/plans/Rates';
+import {StepFrame, type StepProps} from '../StepFrame';
+import {PlanOption} from './PlanOption';
 
 export function PlanStep(props: StepProps) {
   const {draft, offer, plan: chosen} = props;
@@ -67,11 +47,9 @@ export function PlanStep(props: StepProps) {
         aria-label={t('wizard.steps.plan')}
         className="gap-2">
         {plansFor(offer.plans, shown).map(plan => (
-          <OptionPill
+          <PlanOption
             key={plan.id}
-            label={format.name(plan.names)}
-            detail={planTerms(plan, t)}
-            end={<LowestPrice plan={plan} />}
+            plan={plan}
             selected={plan === chosen}
             onPress={() => choosePlan(plan)}
           />
