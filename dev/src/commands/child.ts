@@ -8,7 +8,9 @@ export async function startChild<Ready extends object>(
   script: string,
   options: object,
 ) {
-  const child = fork(`src/${script}`, [JSON.stringify(options)], {
+  const child = fork(`src/${script}`, {
+    // Not as arguments, where `ps` would show the database's password.
+    env: {...process.env, CHILD_OPTIONS: JSON.stringify(options)},
     cwd: fromRoot('dev'),
     execArgv: ['--import', '@swc-node/register/esm-register'],
   });
@@ -28,6 +30,6 @@ export function runAsChild<Options>(
   start: (options: Options) => Promise<object>,
 ): void {
   runCommand(async () => {
-    process.send?.(await start(JSON.parse(process.argv[2] ?? '')));
+    process.send?.(await start(JSON.parse(process.env.CHILD_OPTIONS ?? '')));
   });
 }

@@ -56,7 +56,10 @@ async function isEmpty(databaseUrl: string): Promise<boolean> {
 }
 
 /** Migrates, and loads the samples into a database with no facility and no staff. */
-export async function seedIfEmpty(databaseUrl: string): Promise<void> {
+export async function seedIfEmpty(
+  databaseUrl: string,
+  now = Date.now(),
+): Promise<void> {
   await migrateDatabase(databaseUrl);
   if (!(await isEmpty(databaseUrl))) {
     return;
@@ -67,6 +70,7 @@ export async function seedIfEmpty(databaseUrl: string): Promise<void> {
     env: {SCHEDULED_JOBS: 'false'},
   });
   try {
+    await seeder.backstage.setClock(now);
     await seedNetwork(seeder);
     await playHistory(seeder.backstage, cardPayerOf(seeder));
     await awaitDelivery(seeder.server, MINUTE);

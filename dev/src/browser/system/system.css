@@ -45,6 +45,10 @@
   }
 }
 
+.system-dialog input[type='file'] {
+  font-size: 12px;
+}
+
 .system-sensor {
   justify-self: center;
   width: 64px;
