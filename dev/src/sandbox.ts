@@ -6,7 +6,7 @@ import {createMemoryApi} from './memory/api';
 import {createLocalGateway} from './memory/local-gateway';
 import {playHistory} from './sample/history';
 
-export interface SandboxOptions {
+interface SandboxOptions {
   now?: Instant;
   phone?: Partial<PhoneState>;
 }
@@ -34,5 +34,3 @@ export function createSandbox(options: SandboxOptions = {}) {
     },
   };
 }
-
-export type Sandbox = ReturnType<typeof createSandbox>;

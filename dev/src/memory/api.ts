@@ -8,7 +8,7 @@ import {applyDeadlines, followPage, takeCash, type PageEvent} from './payments';
 import type {Records} from './records';
 import {openingRecords, ZONE, type World} from './world';
 
-export interface MemoryApiOptions {
+interface MemoryApiOptions {
   baseURL?: string;
   /** Where the clock starts. It then keeps running. */
   now?: Instant;

@@ -13,7 +13,6 @@ import {
   type Subscription,
 } from '@douz/domain/contracts/subscriptions';
 import {monthOf, periodCovers} from '@douz/domain/rules/calendar';
-import {isUnpaid} from '@douz/domain/rules/orders';
 import {isCurrent, standingAt} from '@douz/domain/rules/subscriptions';
 import {dateAt} from '@douz/domain/rules/time';
 import {LOCAL_PAYMENT_PATH} from '../paths';
@@ -62,7 +61,7 @@ export function orderView(world: World, row: OrderRow): Order {
     ...row,
     ...purchasedView(world, row.planId),
     hostedPageUrl:
-      row.method === 'card' && isUnpaid(row.status)
+      row.method === 'card'
         ? `${world.baseURL}${LOCAL_PAYMENT_PATH}?order=${row.id}&total=${row.total}`
         : null,
   });

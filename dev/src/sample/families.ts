@@ -4,7 +4,7 @@ import {familyHolder, largeFamilyHolder} from './logins';
 import {samplePlan, type SamplePlan} from './plans';
 import {facilityIds} from './venues';
 
-export interface SamplePerson {
+interface SamplePerson {
   fullName: string;
   age: number;
   relation: Relation;

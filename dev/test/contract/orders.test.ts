@@ -59,7 +59,10 @@ onEachBackend(backend => {
     const receipt = invoices.find(({id}) => id === paid.receiptId);
     const pdf = await http.get(receipt.pdfUrl, {responseType: 'arraybuffer'});
 
-    expect(paid).toMatchObject({status: 'paid', hostedPageUrl: null});
+    expect(paid).toMatchObject({
+      status: 'paid',
+      hostedPageUrl: made.hostedPageUrl,
+    });
     expect(statuses(await subscriptions())).toEqual(['active', 'active']);
     expect(invoices).toHaveLength(2);
     expect(receipt).toMatchObject({
