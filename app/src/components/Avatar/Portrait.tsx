@@ -1,31 +1,8 @@
 import {Image, View} from 'react-native';
-import {inkOf, tintOf, type Tone} from '@douz/domain/look/tones';
-import {hasArabic} from '../../i18n/scripts';
+import {initialsOf, toneOf} from '@douz/domain/look/portrait';
+import {inkOf, tintOf} from '@douz/domain/look/tones';
 import {useTheme} from '../../theme/useTheme';
 import {Text} from '../Text/Text';
-
-const TONES = ['violet', 'lime', 'sky', 'mauve', 'warning', 'success'] as const;
-
-/** Arabic has no custom of initials, and two of its letters would join up. */
-function initialsOf(name: string): string {
-  const letters = name
-    .trim()
-    .split(/\s+/)
-    .map(word => [...word][0] ?? '');
-  const [first = '', ...others] = letters;
-  return hasArabic(name)
-    ? first
-    : (first + (others.at(-1) ?? '')).toUpperCase();
-}
-
-/** The same for a name on every screen. */
-function toneOf(name: string): Tone {
-  const sum = [...name].reduce(
-    (total, letter) => total + letter.charCodeAt(0),
-    0,
-  );
-  return TONES[sum % TONES.length] ?? 'violet';
-}
 
 interface Props {
   name: string;

@@ -1,3 +1,5 @@
+import {initialsOf, toneOf} from '@douz/domain/look/portrait';
+import {toneStyle} from '../../theme/colours';
 import {usePhoto} from '../../utils/hooks/files';
 
 interface Props {
@@ -6,14 +8,19 @@ interface Props {
   size?: number;
 }
 
-/** A photo, else the name's first letter. The name itself always stands beside it. */
+/** A photo, else initials. The name itself always stands beside it. */
 export function Avatar({name, photoUrl, size = 44}: Props) {
   const source = usePhoto(photoUrl);
   return (
     <span
       aria-hidden
-      className="grid shrink-0 select-none place-items-center overflow-hidden rounded-full bg-violet-tint font-semibold uppercase leading-none text-violet-ink"
-      style={{width: size, height: size, fontSize: size * 0.4}}>
+      className="grid shrink-0 select-none place-items-center overflow-hidden rounded-full font-semibold leading-none"
+      style={{
+        ...toneStyle(toneOf(name)),
+        width: size,
+        height: size,
+        fontSize: size * 0.36,
+      }}>
       {source ? (
         <img
           alt=""
@@ -21,7 +28,7 @@ export function Avatar({name, photoUrl, size = 44}: Props) {
           className="aspect-square size-full object-cover"
         />
       ) : (
-        [...name][0]
+        initialsOf(name)
       )}
     </span>
   );
