@@ -4,7 +4,7 @@ import {rolesManagedBy} from '@douz/domain/rules/staff';
 import {eq, isNotNull, ne, or, sql} from 'drizzle-orm';
 import type {Transaction} from '../../database/database';
 import {breaksConstraint} from '../../database/errors';
-import type {StaffCaller} from '../staff-caller';
+import {checkWorksAt, type StaffCaller} from '../staff-caller';
 import {staff} from '../staff.tables';
 import {enabledStaff, type StaffRow} from './staff.queries';
 
@@ -12,8 +12,8 @@ export function checkManages(
   caller: StaffCaller,
   post: Pick<StaffDetails, 'role' | 'facilityId'>,
 ): void {
-  if (caller.role !== 'admin' && post.facilityId !== caller.facilityId) {
-    throw new Refusal('not_found');
+  if (post.facilityId) {
+    checkWorksAt(caller, post.facilityId);
   }
   if (!rolesManagedBy(caller.role).includes(post.role)) {
     throw new Refusal('forbidden');
@@ -57,8 +57,12 @@ export async function checkAnAdminStays(
   }
 }
 
-export function refuseTakenEmail(error: unknown): never {
-  throw breaksConstraint(error, 'staff_email_unique')
-    ? new Refusal('staff_email_taken', {field: 'email'})
-    : error;
+export function refuseBadDetails(error: unknown): never {
+  if (breaksConstraint(error, 'staff_email_unique')) {
+    throw new Refusal('staff_email_taken', {field: 'email'});
+  }
+  if (breaksConstraint(error, 'staff_facility_id_facilities_id_fk')) {
+    throw new Refusal('not_found', {field: 'facilityId'});
+  }
+  throw error;
 }

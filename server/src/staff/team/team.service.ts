@@ -21,7 +21,7 @@ import {
   checkAnAdminStays,
   checkManages,
   lockColleague,
-  refuseTakenEmail,
+  refuseBadDetails,
 } from './team-rules';
 
 /** Takes away a password and what it opened, and mails a link to choose another. */
@@ -144,6 +144,6 @@ export class TeamService {
         });
         return staffView(person);
       })
-      .catch(refuseTakenEmail);
+      .catch(refuseBadDetails);
   }
 }
