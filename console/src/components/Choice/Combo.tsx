@@ -1,64 +1,26 @@
 import {foldText, matcherFor} from '@douz/domain/text/search';
-import {clsx} from 'clsx';
-import {useCallback, useMemo} from 'react';
-import {ComboBox} from 'react-aria-components';
-import {FieldLabel} from '../Field/FieldLabel';
-import type {Glyph} from '../Icon/Icon';
-import {
-  choosing,
-  type ChoiceProps,
-  type Option,
-  type OptionValue,
-} from './choice';
-import {ComboInput} from './ComboInput';
+import {Autocomplete} from 'react-aria-components';
+import {useTranslation} from 'react-i18next';
+import {SearchBox} from '../Field/SearchBox';
+import type {OptionValue} from './choice';
 import {OptionList} from './OptionList';
+import {Select, type SelectProps} from './Select';
 
-/** react-aria's filter is told only an option's label. */
-function wordsByLabel(options: readonly Option[]): Map<string, string> {
-  const words = new Map<string, string>();
-  for (const {label, detail, keywords = []} of options) {
-    words.set(
-      label,
-      foldText([words.get(label), label, detail, ...keywords].join(' ')),
-    );
-  }
-  return words;
-}
+const matches = (words: string, typed: string) =>
+  matcherFor(typed)(foldText(words));
 
-/** A choice among many, narrowed by typing. */
-export function Combo<Value extends OptionValue>({
-  glyph,
-  ...props
-}: ChoiceProps<Value> & {glyph?: Glyph}) {
-  const {
-    options,
-    placeholder,
-    value,
-    onChange,
-    label,
-    hideLabel,
-    note,
-    className,
-    ref,
-    ...combo
-  } = props;
-  const words = useMemo(() => wordsByLabel(options), [options]);
-  const matches = useCallback(
-    (text: string, typed: string) => matcherFor(typed)(words.get(text) ?? ''),
-    [words],
+/** A choice among many: typing narrows the list, and Enter takes the first. */
+export function Combo<Value extends OptionValue>(
+  props: Omit<SelectProps<Value>, 'list'>,
+) {
+  const {t} = useTranslation();
+  const list = (
+    <Autocomplete filter={matches}>
+      <div className="p-2 pb-0">
+        <SearchBox autoFocus label={t('common.search')} />
+      </div>
+      <OptionList options={props.options} />
+    </Autocomplete>
   );
-  return (
-    <ComboBox
-      {...combo}
-      allowsEmptyCollection
-      defaultFilter={matches}
-      value={value ?? null}
-      onChange={choosing(options, onChange)}
-      className={clsx('field', className)}>
-      <FieldLabel label={label} hideLabel={hideLabel} />
-      <ComboInput ref={ref} glyph={glyph} placeholder={placeholder} />
-      {note}
-      <OptionList options={options} />
-    </ComboBox>
-  );
+  return <Select {...props} list={list} />;
 }

@@ -1,4 +1,4 @@
-import {ListBox, ListBoxItem, Popover, Text} from 'react-aria-components';
+import {ListBox, ListBoxItem, Text} from 'react-aria-components';
 import {useTranslation} from 'react-i18next';
 import {Icon} from '../Icon/Icon';
 import {Tick} from '../Icon/marks';
@@ -8,35 +8,30 @@ export function OptionList({options}: Pick<Offer, 'options'>) {
   const {t} = useTranslation();
   const nothing = <p className="p-3 text-ink-soft">{t('common.noMatch')}</p>;
   return (
-    <Popover
-      placement="bottom start"
-      maxHeight={360}
-      className="popover flex min-w-[var(--trigger-width)] flex-col p-0">
-      <ListBox
-        renderEmptyState={() => nothing}
-        className="scroll-py-2 overflow-auto p-2 outline-none">
-        {options.map(({value, label, detail, isDisabled}) => (
-          <ListBoxItem
-            key={value}
-            id={value}
-            textValue={label}
-            isDisabled={isDisabled}
-            className="menu-row group data-[disabled]:opacity-40">
-            <span className="flex min-w-0 flex-1 flex-col">
-              <Text slot="label">{label}</Text>
-              {detail && (
-                <Text slot="description" className="text-small text-ink-soft">
-                  {detail}
-                </Text>
-              )}
-            </span>
-            <Icon
-              glyph={Tick}
-              className="invisible text-lime-ink group-data-[selected]:visible"
-            />
-          </ListBoxItem>
-        ))}
-      </ListBox>
-    </Popover>
+    <ListBox
+      renderEmptyState={() => nothing}
+      className="scroll-py-2 overflow-auto p-2 outline-none">
+      {options.map(({value, label, detail, keywords = [], isDisabled}) => (
+        <ListBoxItem
+          key={value}
+          id={value}
+          textValue={[label, detail, ...keywords].join(' ').trim()}
+          isDisabled={isDisabled}
+          className="menu-row group data-[disabled]:opacity-40">
+          <span className="flex min-w-0 flex-1 flex-col">
+            <Text slot="label">{label}</Text>
+            {detail && (
+              <Text slot="description" className="text-small text-ink-soft">
+                {detail}
+              </Text>
+            )}
+          </span>
+          <Icon
+            glyph={Tick}
+            className="invisible text-lime-ink group-data-[selected]:visible"
+          />
+        </ListBoxItem>
+      ))}
+    </ListBox>
   );
 }
