@@ -5,6 +5,7 @@ import {Button} from '../Button/Button';
 import {Dialog} from '../Dialog/Dialog';
 import {DiscardDialog} from './DiscardDialog';
 import {Form, type FormProps} from './Form';
+import {useUnsaved} from './unsaved';
 
 interface Props<Values extends FieldValues, Output> extends FormProps<
   Values,
@@ -35,6 +36,7 @@ export function FormDialog<Values extends FieldValues, Output>({
   const id = useId();
   const {isDirty, isSubmitting} = useFormState({control: form.form.control});
   const [isAsking, setAsking] = useState(false);
+  useUnsaved(isDirty && !isSubmitting, 'dialog');
 
   function leave() {
     if (isSubmitting) {

@@ -6,6 +6,7 @@ import {Glows} from '../../components/Page/Glows';
 import {meQuery, networkQuery, workplacesQuery} from '../../utils/query/frame';
 import {AccountMenu} from './AccountMenu';
 import {FacilitySwitch} from './FacilitySwitch';
+import {LeavePrompt} from './LeavePrompt';
 import {SideNavigation} from './SideNavigation';
 import {SideSheet} from './SideSheet';
 
@@ -44,6 +45,7 @@ export function Frame() {
           <Outlet />
         </main>
       </div>
+      <LeavePrompt />
       <ScrollRestoration />
     </div>
   );
