@@ -15,6 +15,8 @@ export default defineConfig({
       plugins: [tailwind(`${root}/tailwind.config.js`), autoprefixer()],
     },
   },
+  // Pages load on demand. The first file is the libraries that all of them use.
+  build: {chunkSizeWarningLimit: 1400},
   // The built pages are served by the API's own server. Vite's has to pass calls on.
   server: {proxy: serverUrl ? {'^/(?!console|$)': serverUrl} : undefined},
 });

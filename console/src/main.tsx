@@ -1,4 +1,5 @@
 import './global.css';
+import './utils/configureZod';
 import {StrictMode} from 'react';
 import {createRoot} from 'react-dom/client';
 import {App} from './App';

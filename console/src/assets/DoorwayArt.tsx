@@ -1,47 +1,65 @@
 import {logoMark} from '@douz/domain/look/logo';
 
-// The logo's arch stands on y = 40, centred on x = 24.
-const archAt = (x: number, scale: number) =>
-  `translate(${x} 280) scale(${scale}) translate(-24 -40)`;
-
-/** Three of the logo's arches on one floor, with a ball and the sun. */
+/** The logo's gate, between a ball on a court and the waves of a pool. */
 export function DoorwayArt({className}: {className: string}) {
   return (
     <svg
       aria-hidden
-      viewBox="0 0 440 320"
+      viewBox="0 0 440 310"
       fill="none"
       strokeLinecap="round"
       strokeLinejoin="round"
       className={className}>
-      <circle cx={352} cy={64} r={30} className="fill-sun" />
+      <circle cx={384} cy={62} r={32} className="fill-sun" />
       <path
-        d="M44 76h52M68 54h48"
+        d="M14 92h52M38 70h44"
         strokeWidth={14}
         className="stroke-sky-tint"
       />
-      <path
-        d={logoMark.arch}
-        transform={archAt(64, 4)}
+      <rect
+        x={0}
+        y={160}
+        width={100}
+        height={120}
+        rx={28}
         className="fill-violet"
       />
-      <path d={logoMark.arch} transform={archAt(376, 4)} className="fill-sky" />
-      <g transform={archAt(220, 7.4)}>
-        <path d={logoMark.arch} className="fill-lime" />
-        <path d={logoMark.arrow} strokeWidth={2.4} className="stroke-on-hue" />
-      </g>
+      <circle cx={50} cy={220} r={28} className="fill-warning" />
       <path
-        d="M351 201q8-9 17 0t17 0 17 0m-51 18q8-9 17 0t17 0 17 0"
-        strokeWidth={6}
-        className="stroke-code-paper"
-      />
-      <circle cx={64} cy={208} r={24} className="fill-warning" />
-      <path
-        d="M40 208h48M64 184v48M47 191q14 17 0 34M81 191q-14 17 0 34"
+        d="M23 220h54M50 193v54M31 201q16 19 0 38M69 201q-16 19 0 38"
         strokeWidth={2.5}
         className="stroke-on-hue"
       />
-      <path d="M12 298h300m26 0h90" strokeWidth={12} className="stroke-quiet" />
+      <rect
+        x={340}
+        y={160}
+        width={100}
+        height={120}
+        rx={28}
+        className="fill-sky"
+      />
+      <path
+        d="M363 200q9-10 18 0t18 0 18 0m-54 20q9-10 18 0t18 0 18 0m-54 20q9-10 18 0t18 0 18 0"
+        strokeWidth={6}
+        className="stroke-code-paper"
+      />
+      <rect
+        x={110}
+        y={40}
+        width={220}
+        height={240}
+        rx={44}
+        className="fill-lime"
+      />
+      <g transform="translate(220 164) scale(5.4) translate(-24 -24)">
+        <path d={logoMark.arch} className="fill-on-hue" />
+        <path
+          d={logoMark.arrow}
+          strokeWidth={logoMark.arrowWidth}
+          className="stroke-lime"
+        />
+      </g>
+      <path d="M12 300h300m26 0h90" strokeWidth={12} className="stroke-quiet" />
     </svg>
   );
 }

@@ -16,11 +16,19 @@ export function Button({
   glyph,
   className,
   children,
+  isPending,
+  onPress,
   ...button
 }: Props) {
+  // react-aria's own pending state announces the button by id when it ends, and
+  // by then most of ours have gone with their dialog.
   return (
-    <AriaButton className={buttonLook(variant, className)} {...button}>
-      {button.isPending ? (
+    <AriaButton
+      aria-disabled={isPending || undefined}
+      onPress={isPending ? undefined : onPress}
+      className={buttonLook(variant, className)}
+      {...button}>
+      {isPending ? (
         <span className="size-5 shrink-0 rounded-full border-2 border-current border-e-transparent motion-safe:animate-spin" />
       ) : (
         glyph && <Icon glyph={glyph} />

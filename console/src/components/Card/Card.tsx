@@ -16,7 +16,9 @@ export function Card({title, actions, className, children}: Props) {
       )}>
       {(title || actions) && (
         <div className="flex flex-wrap items-center justify-between gap-x-4 gap-y-2">
-          {title && <h2 className="min-w-0 text-section">{title}</h2>}
+          {title && (
+            <h2 className="min-w-0 flex-1 basis-40 text-section">{title}</h2>
+          )}
           {actions && (
             <div className="flex flex-wrap items-center gap-2">{actions}</div>
           )}

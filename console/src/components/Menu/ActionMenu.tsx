@@ -9,7 +9,7 @@ interface Props {
   label: string;
   actions: readonly MenuAction[];
   glyph?: Glyph;
-  /** Shown beside the glyph. */
+  /** Shown beside the glyph, except on a phone. */
   text?: string;
   isPending?: boolean;
 }
@@ -28,8 +28,9 @@ export function ActionMenu({
           aria-label={label}
           variant="secondary"
           glyph={glyph}
-          isPending={isPending}>
-          {text}
+          isPending={isPending}
+          className="max-sm:px-3">
+          <span className="max-sm:hidden">{text}</span>
         </Button>
       ) : (
         <IconButton glyph={glyph} label={label} />

@@ -16,7 +16,7 @@ export function ToastHost() {
   return (
     <ToastRegion
       queue={toasts}
-      className="fixed inset-x-4 top-4 z-50 mx-auto flex max-w-sm flex-col gap-2 outline-none print:hidden">
+      className="pointer-events-none fixed inset-x-4 top-4 z-50 mx-auto max-w-sm outline-none print:hidden xl:start-[26rem]">
       {({toast}) => (
         <Toast
           toast={toast}
@@ -28,7 +28,11 @@ export function ToastHost() {
           <ToastContent className="min-w-0 flex-1">
             <Text slot="title">{toast.content.text}</Text>
           </ToastContent>
-          <IconButton slot="close" glyph={Cross} />
+          <IconButton
+            slot="close"
+            glyph={Cross}
+            className="pointer-events-auto"
+          />
         </Toast>
       )}
     </ToastRegion>

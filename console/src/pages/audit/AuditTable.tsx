@@ -1,5 +1,6 @@
 import type {AuditEntry} from '@douz/domain/contracts/audit';
 import {useTranslation} from 'react-i18next';
+import {Captioned} from '../../components/Table/Captioned';
 import {DataTable, type TableColumn} from '../../components/Table/DataTable';
 import {useFormat} from '../../i18n/useFormat';
 import {useZone} from '../../utils/hooks/clock';
@@ -13,12 +14,12 @@ export function AuditTable({entries}: {entries: readonly AuditEntry[]}) {
     {header: t('audit.what'), cell: entry => <AuditSentence entry={entry} />},
     {
       header: t('audit.who'),
-      cell: ({author}) => author?.fullName ?? t('audit.serverCommand'),
-    },
-    {
-      header: t('fields.facility'),
-      cell: ({facilityNames}) =>
-        facilityNames ? format.name(facilityNames) : '–',
+      cell: ({author, facilityNames}) => (
+        <Captioned
+          title={author?.fullName ?? t('audit.serverCommand')}
+          caption={facilityNames && format.name(facilityNames)}
+        />
+      ),
     },
     {
       header: t('audit.when'),

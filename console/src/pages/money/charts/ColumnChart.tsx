@@ -70,11 +70,12 @@ export function ColumnChart<Row>({rows, nameOf, series, write}: Props<Row>) {
             width="auto"
             orientation={isRtl ? 'right' : 'left'}
             allowDecimals={false}
+            niceTicks="snap125"
             tickFormatter={value => number(value)}
           />
           <Tooltip
             isAnimationActive={false}
-            cursor={{fill: colourOf('quiet'), opacity: 0.6}}
+            cursor={{fill: colourOf('quiet'), stroke: 'none'}}
             contentStyle={{...TIP, direction}}
             itemStyle={TIP_LINE}
             separator=" · "

@@ -19,7 +19,7 @@ export function WeekChart({slots}: {slots: FillReport['bySlot']}) {
             .map(slot => (
               <div
                 key={slot.id}
-                className="flex flex-col gap-1.5 rounded-2xl bg-raised p-3 text-small">
+                className="flex flex-col gap-1.5 rounded-2xl border border-hairline p-3 text-small">
                 <p className="flex flex-wrap justify-between gap-x-2 font-semibold">
                   <span>{slot.start}</span>
                   <span>{`${slot.booked}/${slot.capacity}`}</span>

@@ -1,5 +1,5 @@
 import type {Tender} from '@douz/domain/contracts/invoices';
-import {MoneySend, Printer} from 'iconsax-reactjs';
+import {ReceiptMinus, Printer} from 'iconsax-reactjs';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button/Button';
 import {Figure} from '../../../components/Card/Figure';
@@ -42,7 +42,7 @@ export function RefundedDialog({
     <Dialog title={t('money.refund.done')} onClose={onClose} footer={footer}>
       <Figure
         hero
-        glyph={MoneySend}
+        glyph={ReceiptMinus}
         tone="violet"
         label={t('money.refund.amount')}
         value={format.amount(amount)}

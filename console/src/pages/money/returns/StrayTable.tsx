@@ -56,8 +56,8 @@ export function StrayTable({payments, onReturn}: Props) {
       ),
     },
     {
-      header: t('common.actions'),
-      bare: true,
+      header: t('staff.status'),
+      end: true,
       cell: row =>
         row.returnedAt ? (
           <Badge tone="success" glyph={TickCircle}>

@@ -1,4 +1,4 @@
-import {MoneyRecive, MoneySend, Wallet2} from 'iconsax-reactjs';
+import {ReceiptAdd, ReceiptMinus, Wallet2} from 'iconsax-reactjs';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card/Card';
 import {Figure} from '../../../components/Card/Figure';
@@ -46,7 +46,7 @@ export function TakingsTab() {
                   detail={t('money.takings.netDetail')}
                 />
                 <Figure
-                  glyph={MoneyRecive}
+                  glyph={ReceiptAdd}
                   tone="success"
                   label={t('money.takings.received')}
                   value={amount(total.received)}
@@ -56,7 +56,7 @@ export function TakingsTab() {
                   })}
                 />
                 <Figure
-                  glyph={MoneySend}
+                  glyph={ReceiptMinus}
                   tone="warning"
                   label={t('money.takings.refunded')}
                   value={amount(total.refunded)}
