@@ -1,7 +1,7 @@
+import {patch, pill, placed, tile} from '@douz/domain/look/drawing/shapes';
 import {logoMark, wordmark} from '@douz/domain/look/logo';
 import {View} from 'react-native';
 import {Drawing} from './drawing/Drawing';
-import {patch, pill, placed, tile} from './drawing/shapes';
 
 const SIDE = logoMark.size;
 const WORD_START = SIDE + 8;

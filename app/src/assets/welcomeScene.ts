@@ -1,5 +1,11 @@
-import {figure} from './drawing/figure';
-import {arch, codeSketch, football, star, wave} from './drawing/motifs';
+import {figure} from '@douz/domain/look/drawing/figure';
+import {
+  arch,
+  codeSketch,
+  football,
+  star,
+  wave,
+} from '@douz/domain/look/drawing/motifs';
 import {
   dot,
   faded,
@@ -8,7 +14,7 @@ import {
   placed,
   tile,
   type Shape,
-} from './drawing/shapes';
+} from '@douz/domain/look/drawing/shapes';
 
 const gateway = [
   dot(302, 62, 30, 'sun'),

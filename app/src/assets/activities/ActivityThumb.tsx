@@ -1,8 +1,11 @@
 import type {ActivityIcon} from '@douz/domain/contracts/catalogue';
+import {
+  THUMBNAIL_VIEW_BOX,
+  thumbnailShapes,
+} from '@douz/domain/look/activities/looks';
 import {useMemo} from 'react';
 import {View} from 'react-native';
 import {Drawing} from '../drawing/Drawing';
-import {thumbnailShapes} from './looks';
 
 interface Props {
   icon: ActivityIcon;
@@ -15,7 +18,7 @@ export function ActivityThumb({icon, size = 56}: Props) {
     <View
       className="overflow-hidden"
       style={{width: size, height: size, borderRadius: size * 0.3}}>
-      <Drawing shapes={shapes} viewBox="55 12 210 210" />
+      <Drawing shapes={shapes} viewBox={THUMBNAIL_VIEW_BOX} />
     </View>
   );
 }

@@ -1,8 +1,8 @@
+import type {Shape} from '@douz/domain/look/drawing/shapes';
 import {memo} from 'react';
 import {View, type DimensionValue} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {useTheme} from '../../theme/useTheme';
-import type {Shape} from './shapes';
 
 interface Props {
   shapes: readonly Shape[];

@@ -1,6 +1,11 @@
 import type {Hue} from '@douz/domain/look/colours';
-import {face} from '../drawing/figure';
-import {arch, codeSketch, football, star} from '../drawing/motifs';
+import {face} from '@douz/domain/look/drawing/figure';
+import {
+  arch,
+  codeSketch,
+  football,
+  star,
+} from '@douz/domain/look/drawing/motifs';
 import {
   dot,
   faded,
@@ -10,7 +15,7 @@ import {
   placed,
   tile,
   type Shape,
-} from '../drawing/shapes';
+} from '@douz/domain/look/drawing/shapes';
 
 /** Sets a subject on soft stripes, on 200 × 160. */
 function staged(hue: Hue, ...subject: Shape[]): Shape[] {
@@ -53,7 +58,11 @@ export const emptyScenes = {
     pill('M100 120V78m-13 13 13-13 13 13', 7, 'lime'),
     pill('M34 142h132', 6, 'ink'),
     dot(46, 127, 12, 'violet'),
-    ...placed('translate(150 124) scale(.8)', ...football(0, 0)),
+    ...placed(
+      'translate(152 122) scale(.8)',
+      dot(0, 0, 21, 'on-hue'),
+      ...football(0, 0),
+    ),
   ),
   cards: staged(
     'violet',

@@ -1,5 +1,5 @@
 import type {Subscription} from '@douz/domain/contracts/subscriptions';
-import {activityHue} from '../../../assets/activities/looks';
+import {activityHue} from '@douz/domain/look/activities/looks';
 import {Logo} from '../../../assets/Logo';
 import {DashedRule} from '../../../components/cards/DashedRule';
 import {HeroCard} from '../../../components/cards/HeroCard';

@@ -1,8 +1,8 @@
+import {activityHue} from '@douz/domain/look/activities/looks';
 import {useNavigation} from '@react-navigation/native';
 import ScanBarcode from 'iconsax-react-native/dist/esm/ScanBarcode';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
-import {activityHue} from '../../../assets/activities/looks';
 import {DashedRule} from '../../../components/cards/DashedRule';
 import {HeroCard} from '../../../components/cards/HeroCard';
 import {Icon} from '../../../components/Icon/Icon';

@@ -1,8 +1,8 @@
+import {activityHue} from '@douz/domain/look/activities/looks';
 import {hues} from '@douz/domain/look/colours';
 import {plusDays, type CalendarDate} from '@douz/domain/rules/calendar';
 import {clsx} from 'clsx';
 import {View} from 'react-native';
-import {activityHue} from '../../../assets/activities/looks';
 import {Text} from '../../../components/Text/Text';
 import {useFormat} from '../../../i18n/useFormat';
 import type {Outing} from '../../../models/outings';

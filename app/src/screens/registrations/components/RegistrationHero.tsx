@@ -1,9 +1,9 @@
 import type {Subscription} from '@douz/domain/contracts/subscriptions';
+import {activityHue} from '@douz/domain/look/activities/looks';
 import {hasCard} from '@douz/domain/rules/subscriptions';
 import {useNavigation} from '@react-navigation/native';
 import ScanBarcode from 'iconsax-react-native/dist/esm/ScanBarcode';
 import {useTranslation} from 'react-i18next';
-import {activityHue} from '../../../assets/activities/looks';
 import {Button} from '../../../components/Button/Button';
 import {HeroCard} from '../../../components/cards/HeroCard';
 import {FactList} from '../../../components/cards/FactList';

@@ -1,4 +1,4 @@
-import type {Hue} from '@douz/domain/look/colours';
+import type {Hue} from '../colours';
 import type {Shape} from '../drawing/shapes';
 
 /** Drawn on 320 × 240, with the floor at 208. */

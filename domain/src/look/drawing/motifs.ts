@@ -1,4 +1,4 @@
-import type {ColourRole} from '@douz/domain/look/colours';
+import type {ColourRole} from '../colours';
 import {dot, outlined, patch, pill, placed, tile} from './shapes';
 
 /** A horseshoe arch, 100 wide and 130 high at scale 1, standing on (x, y). */

@@ -1,5 +1,5 @@
 // Every picture is a list of flat shapes, coloured by role so that it follows the theme.
-import type {ColourRole} from '@douz/domain/look/colours';
+import type {ColourRole} from '../colours';
 
 export interface Shape {
   path: string;

@@ -1,8 +1,8 @@
-import type {ActivityIcon} from '@douz/domain/contracts/catalogue';
-import type {Hue} from '@douz/domain/look/colours';
+import type {ActivityIcon} from '../../contracts/catalogue';
+import type {Hue} from '../colours';
 import {arch, star} from '../drawing/motifs';
 import {dot, faded, patch, pill, type Shape} from '../drawing/shapes';
-import {basketball, football, tennis, volleyball} from './ballGames';
+import {basketball, football, tennis, volleyball} from './ball-games';
 import type {Scene} from './scene';
 import {
   anySport,
@@ -11,7 +11,7 @@ import {
   gymnastics,
   martialArts,
   swimming,
-} from './soloSports';
+} from './solo-sports';
 
 const SCENES: Record<ActivityIcon, Scene> = {
   swimming,
@@ -25,6 +25,9 @@ const SCENES: Record<ActivityIcon, Scene> = {
   gymnastics,
   other: anySport,
 };
+
+export const HEADER_VIEW_BOX = '0 0 320 240';
+export const THUMBNAIL_VIEW_BOX = '55 12 210 210';
 
 const WHOLE_CANVAS = 'M0 0h320v240H0z';
 

@@ -1,4 +1,4 @@
-import type {ColourRole} from '@douz/domain/look/colours';
+import type {ColourRole} from '../colours';
 import {dot, patch, pill, placed, type Shape} from './shapes';
 
 type Point = [x: number, y: number];
