@@ -1,18 +1,12 @@
-import type {Activity, PriceBand} from '@douz/domain/contracts/catalogue';
+import {
+  activityIcons,
+  type Activity,
+  type PriceBand,
+} from '@douz/domain/contracts/catalogue';
 import type {Localized} from '@douz/domain/contracts/values';
 import {sampleId} from './ids';
 
-const SPORTS = [
-  'swimming',
-  'fitness',
-  'football',
-  'basketball',
-  'tennis',
-  'volleyball',
-  'athletics',
-  'martial-arts',
-  'gymnastics',
-] as const;
+const SPORTS = activityIcons.filter(icon => icon !== 'other');
 export type Sport = (typeof SPORTS)[number];
 
 export interface Programme {
