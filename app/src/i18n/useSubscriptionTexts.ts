@@ -36,16 +36,12 @@ export function useSubscriptionTexts() {
     hours: ({start, end}: WeeklyTime) => format.ltr(`${start}–${end}`),
     period: ({startDate, endDate}: Period) =>
       `${format.date(startDate)} – ${format.date(endDate)}`,
-    daysRemaining: ({status, daysRemaining}: Subscription) =>
-      status === 'active' && daysRemaining === 0
-        ? t('subscription.lastDay')
-        : format.number(daysRemaining),
-    party: (party: Group<Subscription>) =>
-      party.length > 2
-        ? t('subscription.party', {
-            name: party[0].beneficiaryName,
-            count: party.length - 1,
-          })
-        : format.list(party.map(each => each.beneficiaryName)),
+    party([first, ...others]: Group<Subscription>) {
+      const name = first.beneficiaryName;
+      const second = others[0]?.beneficiaryName;
+      return second
+        ? t('subscription.party', {name, second, count: others.length})
+        : name;
+    },
   };
 }

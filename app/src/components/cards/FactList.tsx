@@ -1,6 +1,4 @@
-import {clsx} from 'clsx';
 import {View} from 'react-native';
-import {useLanguage} from '../../i18n/useLanguage';
 import {Text} from '../Text/Text';
 import {DashedRule} from './DashedRule';
 
@@ -18,7 +16,6 @@ export interface Facts {
 }
 
 function FactRow({label, value, detail, money}: Fact) {
-  const {isRtl} = useLanguage();
   return (
     <View accessible className="flex-row items-start justify-between gap-4">
       <View className="max-w-[62%]">
@@ -32,7 +29,8 @@ function FactRow({label, value, detail, money}: Fact) {
       <Text
         weight="semibold"
         colour={money ? 'violet-ink' : 'ink'}
-        className={clsx('shrink text-right', isRtl && 'web:text-left')}>
+        atEnd
+        className="shrink">
         {value}
       </Text>
     </View>

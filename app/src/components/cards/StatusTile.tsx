@@ -21,14 +21,11 @@ export function StatusTile({
   tone = 'plain',
 }: Props) {
   const alarm = tone === 'plain' ? undefined : tone;
-  const isWords = Number.isNaN(Number(value));
   return (
     <Surface rim={alarm} className="flex-1">
       <IconDisc glyph={icon} tone={alarm ?? 'lime'} />
       <View accessible className="gap-0.5">
-        <Text variant={isWords ? 'heading' : 'figure'} role="none">
-          {value}
-        </Text>
+        <Text variant="figure">{value}</Text>
         <Text variant="small" colour="ink-soft">
           {label}
         </Text>

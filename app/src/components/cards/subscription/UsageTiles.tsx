@@ -5,7 +5,6 @@ import Timer from 'iconsax-react-native/dist/esm/Timer';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useFormat} from '../../../i18n/useFormat';
-import {useSubscriptionTexts} from '../../../i18n/useSubscriptionTexts';
 import {useToday} from '../../../utils/hooks/clock';
 import {StatusTile} from '../StatusTile';
 
@@ -25,8 +24,8 @@ export function UsageTiles({
 }: Props) {
   const {t} = useTranslation();
   const format = useFormat();
-  const texts = useSubscriptionTexts();
   const today = useToday();
+  const {status, endDate, daysRemaining} = subscription;
   const toneWhileActive = isEndingSoon(subscription, today)
     ? 'warning'
     : 'plain';
@@ -35,9 +34,13 @@ export function UsageTiles({
     <View className="flex-row gap-4">
       <StatusTile
         icon={Timer}
-        tone={subscription.status === 'expired' ? 'danger' : toneWhileActive}
-        label={t('subscription.daysRemaining')}
-        value={texts.daysRemaining(subscription)}
+        tone={status === 'expired' ? 'danger' : toneWhileActive}
+        label={t(
+          endDate === today
+            ? 'subscription.lastDay'
+            : 'subscription.daysRemaining',
+        )}
+        value={format.number(daysRemaining)}
         detail={daysDetail}
       />
       <StatusTile
