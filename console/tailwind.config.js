@@ -28,6 +28,14 @@ export default {
   content: {relative: true, files: ['./src/**/*.{ts,tsx}']},
   plugins: [themes],
   theme: {
+    // In rem, so that larger text gets the narrower layout.
+    screens: {
+      sm: '40rem',
+      md: '48rem',
+      lg: '64rem',
+      xl: '80rem',
+      '2xl': '96rem',
+    },
     colors: {
       transparent: 'transparent',
       current: 'currentColor',

@@ -1,10 +1,12 @@
 import {foldText, matcherFor} from '@douz/domain/text/search';
-import {Autocomplete} from 'react-aria-components';
+import {Autocomplete, ListLayout, Virtualizer} from 'react-aria-components';
 import {useTranslation} from 'react-i18next';
 import {SearchBox} from '../Field/SearchBox';
 import type {OptionValue} from './choice';
 import {OptionList} from './OptionList';
 import {Select, type SelectProps} from './Select';
+
+const ROWS = {estimatedRowSize: 48, padding: 8};
 
 const matches = (words: string, typed: string) =>
   matcherFor(typed)(foldText(words));
@@ -17,9 +19,11 @@ export function Combo<Value extends OptionValue>(
   const list = (
     <Autocomplete filter={matches}>
       <div className="p-2 pb-0">
-        <SearchBox autoFocus label={t('common.search')} />
+        <SearchBox autoFocus leadsList label={t('common.search')} />
       </div>
-      <OptionList options={props.options} />
+      <Virtualizer layout={ListLayout} layoutOptions={ROWS}>
+        <OptionList options={props.options} />
+      </Virtualizer>
     </Autocomplete>
   );
   return <Select {...props} list={list} />;

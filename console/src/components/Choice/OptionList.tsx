@@ -1,16 +1,20 @@
+import {clsx} from 'clsx';
 import {ListBox, ListBoxItem, Text} from 'react-aria-components';
 import {useTranslation} from 'react-i18next';
 import {Icon} from '../Icon/Icon';
 import {Tick} from '../Icon/marks';
 import type {Offer} from './choice';
 
-export function OptionList({options}: Pick<Offer, 'options'>) {
+export function OptionList({
+  options,
+  className,
+}: Pick<Offer, 'options'> & {className?: string}) {
   const {t} = useTranslation();
-  const nothing = <p className="p-3 text-ink-soft">{t('common.noMatch')}</p>;
+  const nothing = <p className="p-5 text-ink-soft">{t('common.noMatch')}</p>;
   return (
     <ListBox
       renderEmptyState={() => nothing}
-      className="scroll-py-2 overflow-auto p-2 outline-none">
+      className={clsx('scroll-py-2 overflow-auto outline-none', className)}>
       {options.map(({value, label, detail, keywords = [], isDisabled}) => (
         <ListBoxItem
           key={value}

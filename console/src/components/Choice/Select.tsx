@@ -32,7 +32,7 @@ export function Select<Value extends OptionValue>({
   value,
   onChange,
   glyph,
-  list = <OptionList options={options} />,
+  list = <OptionList options={options} className="p-2" />,
   ...select
 }: SelectProps<Value>) {
   const {t} = useTranslation();

@@ -11,11 +11,13 @@ interface Props extends Pick<
   'value' | 'onChange' | 'onSubmit' | 'autoFocus'
 > {
   label: string;
+  /** Its arrow keys move through an open list below it. */
+  leadsList?: boolean;
   className?: string;
   ref?: Ref<HTMLInputElement>;
 }
 
-export function SearchBox({label, className, ref, ...field}: Props) {
+export function SearchBox({label, leadsList, className, ref, ...field}: Props) {
   return (
     <SearchField
       aria-label={label}
@@ -24,6 +26,8 @@ export function SearchBox({label, className, ref, ...field}: Props) {
       <Icon glyph={SearchNormal1} variant="Linear" className="text-ink-soft" />
       <Input
         ref={ref}
+        role={leadsList ? 'combobox' : undefined}
+        aria-expanded={leadsList}
         placeholder={label}
         className="field-input text-ellipsis [&::-webkit-search-cancel-button]:hidden"
       />
