@@ -51,7 +51,7 @@ export function createAdapter(
     // No line for each request: the metrics count them.
     loggerInstance: log.child({}, log.level === 'info' ? {level: 'warn'} : {}),
     childLoggerFactory: logger => logger,
-    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    trustProxy: settings.trustedProxies,
     bodyLimit: LARGEST_BODY,
     requestTimeout: 2 * MINUTE,
     // A request that reaches a draining server is still served.

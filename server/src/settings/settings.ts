@@ -22,7 +22,7 @@ const processorSecret = secretOf(12, 'ask CMI for a longer one');
 const percent = 'must be a number from 0 to 100';
 
 /** A field's variable is its path in capitals: `seller.taxId` is SELLER_TAX_ID. */
-export const settingsSchema = z.object({
+const settingsSchema = z.object({
   databaseUrl: addressOf('postgres', 'postgresql'),
   databasePoolSize: wholeNumber(2, 100).default(8),
   publicUrl: secureAddress.transform(url => url.replace(/\/+$/, '')),
@@ -31,7 +31,8 @@ export const settingsSchema = z.object({
   processes: wholeNumber(1, 256).default(() =>
     Math.min(availableParallelism(), MOST_DEFAULT_PROCESSES),
   ),
-  trustedProxies: listOf(ipRange).default([]),
+  /** On the default host, callers can only come through a proxy on this machine. */
+  trustedProxies: listOf(ipRange).default(['127.0.0.1', '::1']),
   /** Other web origins that may call the API and frame the payment pages. */
   allowedOrigins: listOf(
     secureAddress.transform(url => new URL(url).origin),
@@ -92,7 +93,7 @@ export const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>;
 export const SETTINGS = Symbol('settings');
 
-/** Throws a `SettingsError` that lists every fault. */
+/** Throws an error that lists every fault. */
 export function readSettings(env: NodeJS.ProcessEnv): Settings {
   return parseVariables(settingsSchema, env);
 }

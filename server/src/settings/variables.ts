@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 /** Names variables and never quotes their values, which may be secret. */
-export class SettingsError extends Error {
+class SettingsError extends Error {
   constructor(readonly faults: string[]) {
     super(['Douz cannot start with these settings:', ...faults].join('\n  '));
   }

@@ -6,15 +6,15 @@ import {newEmail} from '../accounts/holders';
 import {clientOf} from '../support/client';
 import {startWorld} from '../support/world';
 
-const world = startWorld({TRUSTED_PROXIES: '127.0.0.0/8'});
+const world = startWorld();
 
-/** Trusts no proxy. */
+/** Its proxy is on another machine. */
 async function secondServer() {
   const {databaseUrl, clock} = world;
   const stack = await startStack({
     databaseUrl,
     clock,
-    env: {SCHEDULED_JOBS: 'false'},
+    env: {SCHEDULED_JOBS: 'false', TRUSTED_PROXIES: '192.0.2.128/25'},
   });
   onTestFinished(stack.stop);
   return stack;
@@ -62,7 +62,7 @@ test.each([
   },
 );
 
-test('without a trusted proxy, callers cannot choose their address', async () => {
+test('a caller that is not the trusted proxy cannot choose its address', async () => {
   const server = await secondServer();
   await leaveOneCodeTo(server, '192.0.2.1');
   expect(await askFrom(server, '192.0.2.2')).toBe(200);

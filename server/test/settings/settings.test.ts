@@ -28,7 +28,7 @@ test('what is left out takes a safe default, or is off', () => {
     publicUrl: 'https://douz.example',
     host: '127.0.0.1',
     port: 3000,
-    trustedProxies: [],
+    trustedProxies: ['127.0.0.1', '::1'],
     allowedOrigins: [],
     scheduledJobs: true,
     cmi: undefined,
