@@ -18,7 +18,7 @@ const style = {
   code: `margin:0 0 16px;padding:20px 8px;border-radius:16px;background:${colours['lime-tint']};text-align:center;font-size:28px;line-height:36px;font-weight:700;letter-spacing:3px`,
   facts:
     'width:100%;margin:0 0 16px;border-collapse:collapse;font-size:14px;line-height:20px',
-  label: `${CELL};width:35%;font-weight:400;color:${colours['ink-soft']}`,
+  label: `${CELL};width:46%;font-weight:400;color:${colours['ink-soft']}`,
   value: `${CELL};font-weight:600`,
   button: `display:inline-block;margin:8px 0 24px;padding:12px 28px;border-radius:24px;background:${colours.action};color:${colours['on-action']};font-weight:600;text-decoration:none`,
   note: `margin:0 0 16px;${SMALL}`,

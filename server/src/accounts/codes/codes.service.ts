@@ -61,8 +61,24 @@ export class CodesService {
     }
   }
 
-  issue(wanted: Wanted): Promise<Challenge> {
-    return this.db.transaction(tx => this.queue(tx, wanted));
+  issue(wanted: Wanted, replaced?: ChallengeRow): Promise<Challenge> {
+    const expiresAt = this.clock.now() + CODE_LIFETIME;
+    return this.db.transaction(async tx => {
+      if (wanted.accountId) {
+        await lockAccount(tx, wanted.accountId);
+      }
+      if (replaced) {
+        await this.useUp(tx, replaced);
+      }
+      const {id: challengeId} = onlyRow(
+        await tx
+          .insert(challenges)
+          .values({...wanted, triesLeft: CODE_TRIES, expiresAt})
+          .returning(),
+      );
+      await enqueueJob(tx, 'send_code', {challengeId}, 'urgent');
+      return {challengeId};
+    });
   }
 
   /** The earlier code stops working. */
@@ -76,10 +92,7 @@ export class CodesService {
     }
     const {id, codeHash, ...wanted} = earlier;
     await this.checkAllowed(earlier, address);
-    return this.db.transaction(async tx => {
-      await this.useUp(tx, earlier);
-      return this.queue(tx, wanted);
-    });
+    return this.issue(wanted, earlier);
   }
 
   /** Draws the code only as it is sent, so that the job queue never holds one. */
@@ -125,18 +138,6 @@ export class CodesService {
   @Scheduled('forget_stale_codes', 30)
   async forgetStale(): Promise<void> {
     await this.db.delete(challenges).where(this.isStale());
-  }
-
-  private async queue(tx: Transaction, wanted: Wanted): Promise<Challenge> {
-    const expiresAt = this.clock.now() + CODE_LIFETIME;
-    const {id: challengeId} = onlyRow(
-      await tx
-        .insert(challenges)
-        .values({...wanted, triesLeft: CODE_TRIES, expiresAt})
-        .returning(),
-    );
-    await enqueueJob(tx, 'send_code', {challengeId}, 'urgent');
-    return {challengeId};
   }
 
   private isOpen(id: string) {
