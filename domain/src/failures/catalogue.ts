@@ -19,3 +19,7 @@ export const catalogueFailures = {
 } as const;
 
 export type CatalogueFailureCode = keyof typeof catalogueFailures;
+
+export function isCatalogueFailure(code: string): code is CatalogueFailureCode {
+  return code in catalogueFailures;
+}

@@ -22,7 +22,7 @@ export function inAgeOrder(bands: readonly PriceBand[]): PriceBand[] {
   return [...bands].sort((a, b) => a.minAge - b.minAge);
 }
 
-function bandFaults(bands: readonly PriceBand[]): Fault[] {
+export function bandFaults(bands: readonly PriceBand[]): Fault[] {
   return clashes(
     bands,
     (a, b) => a.minAge <= b.maxAge && b.minAge <= a.maxAge,

@@ -21,6 +21,22 @@ export function withArchived<Columns extends {archivedAt: PgColumn}>({
   return {...columns, archived: isNotNull(archivedAt).mapWith(Boolean)};
 }
 
+/**
+ * Waits for a first sale that is being written, so that "never sold" can be trusted.
+ * It is not for what is already sold: a rush of orders would never let it through.
+ */
+export async function lockUnsold(
+  tx: Transaction,
+  table: Archivable,
+  id: string,
+): Promise<void> {
+  await tx
+    .select({id: table.id})
+    .from(table)
+    .where(eq(table.id, id))
+    .for('update');
+}
+
 /** What has been sold stays on members' cards and invoices, so it is archived. */
 export async function deleteOrArchive(
   tx: Transaction,

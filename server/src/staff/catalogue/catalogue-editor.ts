@@ -11,7 +11,7 @@ import {NetworkClock, type Moment} from '../../time/network-clock';
 import {recordAudit} from '../audit/record-audit';
 import {checkWorksAt, type StaffCaller} from '../staff-caller';
 import {lockCatalogue} from './lock-catalogue';
-import {readManagedFacilities} from './managed-facilities';
+import {readManagedFacility} from './managed-facilities';
 
 export interface Edit extends Moment {
   tx: Transaction;
@@ -72,14 +72,13 @@ export class CatalogueEditor {
     change: (edit: FacilityEdit) => Promise<Result>,
   ): Promise<Result> {
     checkWorksAt(by, facilityId);
-    const readIn = async (edit: Edit) =>
-      withId(
-        await readManagedFacilities(edit.tx, edit, facilityId),
-        facilityId,
-      );
     return this.edit(
       by,
-      edit => change({...edit, readFacility: () => readIn(edit)}),
+      edit =>
+        change({
+          ...edit,
+          readFacility: () => readManagedFacility(edit.tx, edit, facilityId),
+        }),
       facilityId,
     );
   }

@@ -3,6 +3,7 @@ import type {
   ManagedPlan,
   ManagedSlot,
 } from '@douz/domain/contracts/managed-catalogue';
+import {found} from '@douz/domain/failures/refusal';
 import {byWeekOrder} from '@douz/domain/rules/slots';
 import {toIso} from '@douz/domain/rules/time';
 import {and, eq, exists, getTableColumns, gte, sql} from 'drizzle-orm';
@@ -20,10 +21,13 @@ import {subscriptions} from '../../subscriptions/subscriptions.tables';
 import type {Moment} from '../../time/network-clock';
 import {withArchived} from './archive';
 
-const ofFacility = (column: PgColumn, facilityId?: string) =>
+const ofFacility = (column: PgColumn, facilityId: string | null) =>
   facilityId ? eq(column, facilityId) : undefined;
 
-function readPlans(db: Queryable, facilityId?: string): Promise<ManagedPlan[]> {
+function readPlans(
+  db: Queryable,
+  facilityId: string | null,
+): Promise<ManagedPlan[]> {
   const sales = db
     .select({id: subscriptions.id})
     .from(subscriptions)
@@ -41,7 +45,7 @@ function readPlans(db: Queryable, facilityId?: string): Promise<ManagedPlan[]> {
 async function readSlots(
   db: Queryable,
   {now}: Moment,
-  facilityId?: string,
+  facilityId: string | null,
 ): Promise<ManagedSlot[]> {
   const sales = await db
     .selectDistinct({slotId: sql<string>`unnest(${subscriptions.slotIds})`})
@@ -65,19 +69,26 @@ async function readSlots(
     .sort(byWeekOrder);
 }
 
-/** One facility with all that it offers or, without an id, the whole network. */
-export async function readManagedFacilities(
+/** With their lists left empty. */
+export async function readBareFacilities(
   db: Queryable,
-  moment: Moment,
-  facilityId?: string,
+  facilityId: string | null,
 ): Promise<ManagedFacility[]> {
   const rows = await db
     .select(withArchived(getTableColumns(facilities)))
     .from(facilities)
     .where(ofFacility(facilities.id, facilityId));
-  const byId = new Map<string, ManagedFacility>(
-    rows.map(row => [row.id, {...row, closures: [], plans: [], slots: []}]),
-  );
+  return rows.map(row => ({...row, closures: [], plans: [], slots: []}));
+}
+
+/** One facility with all that it offers or, with null, the whole network. */
+export async function readManagedFacilities(
+  db: Queryable,
+  moment: Moment,
+  facilityId: string | null,
+): Promise<ManagedFacility[]> {
+  const bare = await readBareFacilities(db, facilityId);
+  const byId = new Map(bare.map(facility => [facility.id, facility]));
   const coming = await db
     .select()
     .from(closures)
@@ -98,5 +109,14 @@ export async function readManagedFacilities(
   for (const slot of await readSlots(db, moment, facilityId)) {
     byId.get(slot.facilityId)?.slots.push(slot);
   }
-  return [...byId.values()];
+  return bare;
+}
+
+export async function readManagedFacility(
+  db: Queryable,
+  moment: Moment,
+  id: string,
+): Promise<ManagedFacility> {
+  const [facility] = await readManagedFacilities(db, moment, id);
+  return found(facility);
 }

@@ -6,8 +6,6 @@ import type {
 import type {Localized} from '@douz/domain/contracts/values';
 import {isLive} from '@douz/domain/rules/catalogue/faults';
 import {foldText} from '@douz/domain/text/search';
-import {readActivities} from '../catalogue/activities/activities.queries';
-import {readManagedFacilities} from '../catalogue/managed-facilities';
 import type {Place, Row} from './findings';
 import type {ImportContext} from './import-context';
 
@@ -25,20 +23,11 @@ export class Directory {
   /** A file says the same few names thousands of times. */
   private readonly folded = new Map<string, string>();
 
-  private constructor(
+  constructor(
     private readonly context: ImportContext,
     readonly facilities: ManagedFacility[],
     readonly activities: ManagedActivity[],
   ) {}
-
-  static async read(context: ImportContext): Promise<Directory> {
-    const {tx, moment, caller} = context;
-    return new Directory(
-      context,
-      await readManagedFacilities(tx, moment, caller.facilityId ?? undefined),
-      await readActivities(tx),
-    );
-  }
 
   private fold(text: string): string {
     const folded = this.folded.get(text);

@@ -10,13 +10,16 @@ export interface ImportContext {
   caller: StaffCaller;
   moment: Moment;
   findings: Findings;
+  /** False in a preview, and from the first problem on. */
+  maySave(): boolean;
+  onProgress(fraction: number): void;
 }
 
-/** Writes what was checked. It may still report a problem, which undoes everything. */
-type Save = (onProgress: (fraction: number) => void) => Promise<void>;
-
-/** Compares the rows with the database, and writes nothing. */
-type Check = (context: ImportContext) => Promise<Save>;
-
-/** Reads the cells, which takes no database and so holds no lock. */
-export type Importer = (tables: readonly Table[], findings: Findings) => Check;
+/**
+ * First reads the cells, which takes no database and so holds no lock; then checks
+ * and saves the rows. A problem reported at any point undoes what was saved.
+ */
+export type Importer = (
+  tables: readonly Table[],
+  findings: Findings,
+) => (context: ImportContext) => Promise<void>;

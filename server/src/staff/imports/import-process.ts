@@ -42,7 +42,8 @@ export async function runInOwnProcess(
       onProgress(news.percent);
     }
   });
-  worker.send(orders);
+  // If it dies before taking them, its exit says why.
+  worker.send(orders, () => {});
 
   const [exitCode, endedBy] = await once(worker, 'close');
   if (endedBy === 'SIGABRT') {

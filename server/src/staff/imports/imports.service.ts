@@ -7,9 +7,9 @@ import {and, desc, eq, getTableColumns, lt, ne, type SQL} from 'drizzle-orm';
 import {Database} from '../../database/database';
 import {onlyRow} from '../../database/rows';
 import {NetworkClock} from '../../time/network-clock';
+import {csvFile} from '../spreadsheet-files';
 import type {StaffCaller} from '../staff-caller';
 import {staff} from '../staff.tables';
-import {csvFile} from './downloads/csv-file';
 import {referenceRows} from './downloads/references';
 import {ImportQueue} from './import-queue';
 import {imports} from './imports.tables';
@@ -71,7 +71,7 @@ export class ImportsService {
       throw new Refusal('not_found');
     }
     return csvFile(
-      'references',
+      'references.csv',
       referenceRows(this.db, id, language),
       language,
     );

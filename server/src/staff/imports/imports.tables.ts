@@ -22,7 +22,7 @@ export const imports = pgTable('imports', {
   status: text().$type<ImportStatus>().notNull().default('running'),
   percent: smallint().notNull().default(0),
   report: jsonb().$type<ImportReport>(),
-  /** The file's members in its order, with those that were already there. */
+  /** The file's members by facility, with those that were already there. */
   subscriptionIds: uuid().array(),
   createdAt: instant().notNull(),
   /** A running import that falls silent has lost its server process. */

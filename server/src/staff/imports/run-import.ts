@@ -23,11 +23,8 @@ export interface ImportJob extends ImportRequest {
 
 const importers = {catalogue: importCatalogue, members: importMembers};
 
-/** The share of the work that is done once the file, its cells and the rules have been gone through. */
-const MILESTONES = {
-  preview: {file: 40, cells: 70, rules: 100},
-  apply: {file: 15, cells: 25, rules: 35},
-};
+/** The percentage that is done once the file, then its cells, have been read. */
+const DONE = {file: 15, cells: 30};
 
 /** Runs an import to its end and records how it went. It saves every row or none. */
 export async function runImport(
@@ -37,7 +34,7 @@ export async function runImport(
 ): Promise<void> {
   const findings = new Findings(job.language);
   const {report} = findings;
-  const done = MILESTONES[mode];
+  const maySave = () => mode === 'apply' && !findings.hasProblems;
   const conclude = (on: Queryable, status: ImportStatus) =>
     on
       .update(imports)
@@ -46,22 +43,27 @@ export async function runImport(
 
   try {
     const tables = await readTables(bytes, kind, findings);
-    onProgress(done.file);
-    const check = importers[kind](findings.hasProblems ? [] : tables, findings);
-    onProgress(done.cells);
+    onProgress(DONE.file);
+    const takeIn = importers[kind](
+      findings.hasProblems ? [] : tables,
+      findings,
+    );
+    onProgress(DONE.cells);
 
     await db.transaction(async tx => {
       if (mode === 'apply') {
         await lockCatalogue(tx);
       }
-      const save = await check({importId: id, tx, caller, moment, findings});
-      onProgress(done.rules);
-      if (mode === 'apply' && !findings.hasProblems) {
-        await save(share =>
-          onProgress(done.rules + share * (100 - done.rules)),
-        );
-      }
-      if (mode === 'preview' || findings.hasProblems) {
+      await takeIn({
+        importId: id,
+        tx,
+        caller,
+        moment,
+        findings,
+        maySave,
+        onProgress: share => onProgress(DONE.cells + share * (99 - DONE.cells)),
+      });
+      if (!maySave()) {
         tx.rollback();
       }
       await recordAudit(tx, {

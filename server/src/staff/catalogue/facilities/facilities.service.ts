@@ -15,14 +15,9 @@ import {Database} from '../../../database/database';
 import {onlyRow} from '../../../database/rows';
 import {NetworkClock} from '../../../time/network-clock';
 import {checkWorksAt, type StaffCaller} from '../../staff-caller';
-import {deleteOrArchive, unarchive} from '../archive';
-import {
-  CatalogueEditor,
-  refuseFaults,
-  withId,
-  type Edit,
-} from '../catalogue-editor';
-import {readManagedFacilities} from '../managed-facilities';
+import {deleteOrArchive, lockUnsold, unarchive} from '../archive';
+import {CatalogueEditor, refuseFaults, type Edit} from '../catalogue-editor';
+import {readManagedFacility} from '../managed-facilities';
 import {deleteOffer, hasHistory, readOutlines} from './facilities.queries';
 
 async function checkName(
@@ -46,10 +41,7 @@ export class FacilitiesService {
 
   async read(caller: StaffCaller, id: string) {
     checkWorksAt(caller, id);
-    return withId(
-      await readManagedFacilities(this.db, this.clock.read(), id),
-      id,
-    );
+    return readManagedFacility(this.db, this.clock.read(), id);
   }
 
   add(caller: StaffCaller, details: FacilityDetails): Promise<Created> {
@@ -92,12 +84,9 @@ export class FacilitiesService {
   remove(caller: StaffCaller, id: string): Promise<Removal> {
     return this.editor.editAt(caller, id, async edit => {
       const {tx, now} = edit;
-      // Waits for a first sale that is being written.
-      await tx
-        .select()
-        .from(facilities)
-        .where(eq(facilities.id, id))
-        .for('update');
+      if (!(await hasHistory(tx, id))) {
+        await lockUnsold(tx, facilities, id);
+      }
       const {names} = await edit.readFacility();
       const sold = await hasHistory(tx, id);
       if (!sold) {

@@ -7,7 +7,7 @@ import {plans, planSlots} from '../../../catalogue/catalogue.tables';
 import type {Transaction} from '../../../database/database';
 import {onlyRow} from '../../../database/rows';
 import type {StaffCaller} from '../../staff-caller';
-import {deleteOrArchive, unarchive} from '../archive';
+import {deleteOrArchive, lockUnsold, unarchive} from '../archive';
 import {
   CatalogueEditor,
   refuseFaults,
@@ -16,8 +16,9 @@ import {
 } from '../catalogue-editor';
 
 async function lockPlan({tx, readFacility}: FacilityEdit, id: string) {
-  // Waits for a first sale that is being written.
-  await tx.select().from(plans).where(eq(plans.id, id)).for('update');
+  if (!withId((await readFacility()).plans, id).sold) {
+    await lockUnsold(tx, plans, id);
+  }
   const facility = await readFacility();
   return {facility, plan: withId(facility.plans, id)};
 }

@@ -9,7 +9,7 @@ import {facilities, promotions} from '../../../catalogue/catalogue.tables';
 import {Database, type Transaction} from '../../../database/database';
 import {onlyRow} from '../../../database/rows';
 import type {StaffCaller} from '../../staff-caller';
-import {deleteOrArchive, unarchive} from '../archive';
+import {deleteOrArchive, lockUnsold, unarchive} from '../archive';
 import {CatalogueEditor, withId} from '../catalogue-editor';
 import {readPromotions} from './promotions.queries';
 
@@ -76,12 +76,9 @@ export class PromotionsService {
 
   remove(caller: StaffCaller, id: string): Promise<Removal> {
     return this.editor.edit(caller, async ({tx, now, audit}) => {
-      // Waits for a first order that is being written.
-      await tx
-        .select()
-        .from(promotions)
-        .where(eq(promotions.id, id))
-        .for('update');
+      if (!(await editable(tx, caller, id)).sold) {
+        await lockUnsold(tx, promotions, id);
+      }
       const promotion = await editable(tx, caller, id);
       const outcome = await deleteOrArchive(tx, promotions, promotion, now);
       await audit(`promotion_${outcome}`, id, promotion.titles);

@@ -8,7 +8,7 @@ import {planSlots, slots} from '../../../catalogue/catalogue.tables';
 import {lockSlots} from '../../../catalogue/seats';
 import type {Transaction} from '../../../database/database';
 import type {StaffCaller} from '../../staff-caller';
-import {deleteOrArchive, unarchive} from '../archive';
+import {deleteOrArchive, lockUnsold, unarchive} from '../archive';
 import {slotLabel} from '../audit-labels';
 import {
   CatalogueEditor,
@@ -17,9 +17,10 @@ import {
   type FacilityEdit,
 } from '../catalogue-editor';
 
-/** Orders take the same lock, so the seats counted here stay as they are. */
+/** No order commits without this lock, so the seats counted here stay as they are. */
 async function lockSlot({tx, readFacility}: FacilityEdit, id: string) {
-  await lockSlots(tx, [id]);
+  const {sold} = withId((await readFacility()).slots, id);
+  await (sold ? lockSlots(tx, [id]) : lockUnsold(tx, slots, id));
   const facility = await readFacility();
   return {facility, slot: withId(facility.slots, id)};
 }

@@ -31,12 +31,12 @@ export const importCatalogue: Importer = (tables, findings) => {
 
   return async context => {
     const checked = await revise(context);
-    return async onProgress => {
+    if (context.maySave()) {
       // Seats are counted again under the locks of the slots that change, and of no others.
       const slotIds = checked.changes.slots.changed.map(slot => slot.id);
       await lockManySlots(context.tx, slotIds);
       const revision = slotIds.length > 0 ? await revise(context) : checked;
-      await saveRevision(revision, onProgress);
-    };
+      await saveRevision(revision);
+    }
   };
 };

@@ -63,11 +63,10 @@ export const facilityReader: RowReader<FacilityValues> = {
     ['city', values.city],
     ...WEEK_FROM_MONDAY.map((weekday): [ImportColumn, string] => [
       `day${weekday}`,
-      format.list(
-        values[`day${weekday}`].map(({open, close}) =>
-          format.ltr(`${open}–${close}`),
-        ),
-      ),
+
+      values[`day${weekday}`]
+        .map(({open, close}) => format.ltr(`${open}–${close}`))
+        .join('\n'),
     ]),
   ],
 };

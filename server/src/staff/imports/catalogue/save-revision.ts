@@ -34,10 +34,11 @@ async function upsert<Table extends PgTable & {id: PgColumn}>(
   }
 }
 
-export async function saveRevision(
-  {tx, changes}: Revision,
-  onProgress: (fraction: number) => void,
-): Promise<void> {
+export async function saveRevision({
+  tx,
+  changes,
+  onProgress,
+}: Revision): Promise<void> {
   await upsert(tx, activities, changes.activities.toSave);
   await upsert(tx, facilities, changes.facilities.toSave);
   await upsert(tx, plans, changes.plans.toSave);

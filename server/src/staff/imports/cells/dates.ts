@@ -26,7 +26,7 @@ export const dateCell = cell((text, refuse) => {
     : (monthNamed(month) ?? NaN) + 1;
 
   if (parts.length !== 3) {
-    return refuse('invalid_date');
+    return refuse(/^\d{5}$/.test(text) ? 'date_as_number' : 'invalid_date');
   }
   if (/^\d{2}$/.test(year)) {
     return refuse('short_year');

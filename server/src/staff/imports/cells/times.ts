@@ -7,7 +7,7 @@ import {cell} from './cell';
 
 const TIME_OR_WORD =
   /\d+(?: ?[h:.](?: ?\d\d(?![\dh:]))?(?::00)?)?(?: ?[ap]m\b)?|[\p{L}\p{M}]+/gu;
-const LINK_WORD = /^(de|a|et|le|from|to|and|at|on|من|الي|و)$/;
+const LINK_WORD = /^(de|a|et|le|from|to|and|at|on|و?من|الي|و)$/;
 const CLOSED = /^(fermee?|closed|مغلقه?)$/;
 
 /** The times and words of a cell, without punctuation and "from", "to", "and". */

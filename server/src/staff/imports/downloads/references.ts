@@ -60,7 +60,7 @@ function readPage(db: Queryable, importId: string, first: number) {
     .orderBy(sql`listed.place`);
 }
 
-/** The members of an import with their references, in the order of the file. */
+/** The members of an import with their references, facility by facility. */
 export async function* referenceRows(
   db: Queryable,
   importId: string,

@@ -1,4 +1,3 @@
-import {Readable} from 'node:stream';
 import {
   columnTitles,
   importTables,
@@ -10,8 +9,7 @@ import type {Language} from '@douz/domain/contracts/values';
 import {directionOf} from '@douz/domain/format/language';
 import {palettes} from '@douz/domain/look/colours';
 import writeXlsxFile from 'write-excel-file/node';
-import {spreadsheetDownload} from '../../spreadsheets';
-import {csvFile} from './csv-file';
+import {csvFile, xlsxFile} from '../../spreadsheet-files';
 
 function headerOf(table: TableName, language: Language): string[] {
   const {required, optional} = importTables[table];
@@ -42,10 +40,10 @@ function sheetOf(table: TableName, language: Language) {
 export async function templateFile(name: TemplateName, language: Language) {
   const table = tableNames.find(each => name === `${each}.csv`);
   if (table) {
-    return csvFile(table, [headerOf(table, language)], language);
+    return csvFile(name, [headerOf(table, language)], language);
   }
   const kind = name === 'members.xlsx' ? 'members' : 'catalogue';
   const sheets = tablesOfKind[kind].map(each => sheetOf(each, language));
   const workbook = await writeXlsxFile(sheets).toBuffer();
-  return spreadsheetDownload(Readable.from(workbook), kind, 'xlsx');
+  return xlsxFile(name, workbook);
 }

@@ -35,7 +35,7 @@ const OTHER_TITLES: Partial<Record<ImportColumn, string>> = {
   birthDate: 'naissance|date naissance|né(e) le|né le|birth date|تاريخ الميلاد',
   slots: 'créneau|séances|slot|الموعد|الحصص',
   startDate: 'début|date début|start|البداية',
-  endDate: 'fin|date fin|date d’expiration|end|النهاية|تاريخ الانتهاء',
+  endDate: 'fin|date fin|échéance|date d’expiration|end|النهاية|تاريخ الانتهاء',
 };
 
 /** Without case, accents, spaces or punctuation. */

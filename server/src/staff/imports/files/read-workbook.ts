@@ -1,33 +1,7 @@
 import {SECOND} from '@douz/domain/rules/time';
-import {Unzip, UnzipInflate} from 'fflate';
 import readXlsxFile, {type CellValue} from 'read-excel-file/node';
+import {checkedArchive} from './archive';
 import {UnusableFile, type Sheet} from './sheet';
-
-const LARGEST_UNPACKED_BYTES = 80_000_000;
-// Deflate packs about a thousand to one at best, so a step stays near 16 MB.
-const STEP_BYTES = 16_384;
-
-/** Counts what the archive really holds, since the sizes that it declares can lie. */
-function checkUnpackedSize(bytes: Buffer): void {
-  let unpacked = 0;
-  const archive = new Unzip(entry => {
-    entry.ondata = (error, chunk) => {
-      if (error) {
-        throw error;
-      }
-      unpacked += chunk.length;
-    };
-    entry.start();
-  });
-  archive.register(UnzipInflate);
-  for (let at = 0; at < bytes.length; at += STEP_BYTES) {
-    const end = at + STEP_BYTES;
-    archive.push(bytes.subarray(at, end), end >= bytes.length);
-    if (unpacked > LARGEST_UNPACKED_BYTES) {
-      throw new UnusableFile({code: 'too_much_data'});
-    }
-  }
-}
 
 function textOf(cell: CellValue | null): string {
   if (cell instanceof Date) {
@@ -48,8 +22,7 @@ function textOf(cell: CellValue | null): string {
 
 export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   try {
-    checkUnpackedSize(bytes);
-    const sheets = await readXlsxFile(bytes);
+    const sheets = await readXlsxFile(checkedArchive(bytes));
     return sheets.map(({sheet, data}) => ({
       name: sheet,
       lines: data.flatMap((row, index) =>

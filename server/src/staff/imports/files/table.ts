@@ -11,6 +11,7 @@ import {columnsNamed, HEADER_SEARCH_ROWS} from './headers';
 import type {Line, Sheet} from './sheet';
 
 const FEWEST_TITLES = 3;
+const TOTAL = /^((sous|sub|grand)[ -]?)?total( général)?\s*:?$|^المجموع$/i;
 
 /** The part of a sheet from its header down. */
 export interface Table {
@@ -38,11 +39,13 @@ export function findTable(sheet: Sheet): Table | undefined {
     return undefined;
   }
   const {name, header, columns} = best;
-  // A printed list repeats its header on every page.
+  // A printed list repeats its header on every page, and ends with a total.
+  const isTotal = ({cells}: Line) => TOTAL.test(cells.find(Boolean) ?? '');
   const repeatsHeader = ({cells}: Line) =>
     header.cells.every((title, index) => title === (cells[index] ?? ''));
   const lines = sheet.lines.filter(
-    line => line.number > header.number && !repeatsHeader(line),
+    line =>
+      line.number > header.number && !repeatsHeader(line) && !isTotal(line),
   );
   return {name, sheet, header, columns, lines};
 }

@@ -1,4 +1,3 @@
-import {createHash} from 'node:crypto';
 import type {PriceBand} from '@douz/domain/contracts/catalogue';
 import type {
   ManagedFacility,
@@ -6,18 +5,24 @@ import type {
   ManagedSlot,
 } from '@douz/domain/contracts/managed-catalogue';
 import {periodFrom, type Period} from '@douz/domain/rules/calendar';
+import {clashes} from '@douz/domain/rules/catalogue/faults';
 import {bandFor} from '@douz/domain/rules/rates';
 import {slotsOverlap} from '@douz/domain/rules/slots';
 import {foldText} from '@douz/domain/text/search';
-import {clashes} from '@douz/domain/rules/catalogue/faults';
+import {v5 as uuidFromName} from 'uuid';
 import {preferLive, type Directory} from '../directory';
 import type {Findings, Row} from '../findings';
 import type {ImportContext} from '../import-context';
 import type {MemberValues} from './reader';
 
+const ENROLMENTS = '7c1e0a52-93d4-4b6f-a0c8-5e2f41d9b738';
+
 /** A row, with what it names found in the catalogue. */
 export interface Enrolment extends Period {
-  /** The id of its subscription. */
+  /**
+   * Its subscription's. The same row always gives the same id, so a later file finds
+   * it even after the counter has corrected the name or cancelled the subscription.
+   */
   id: string;
   row: Row<MemberValues>;
   searchName: string;
@@ -25,17 +30,6 @@ export interface Enrolment extends Period {
   plan: ManagedPlan;
   slots: ManagedSlot[];
   band: PriceBand;
-}
-
-/**
- * The same row always gives the same id, so it is recognised in a later file even
- * after the counter has corrected the name or cancelled the subscription.
- */
-function idFor(...identity: string[]): string {
-  return createHash('sha256')
-    .update(identity.join('|'))
-    .digest('hex')
-    .replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 }
 
 function slotsOf(
@@ -69,6 +63,7 @@ function slotsOf(
 
 export function enrolmentOf(
   row: Row<MemberValues>,
+  facility: ManagedFacility,
   directory: Directory,
   {findings, moment}: ImportContext,
 ): Enrolment | undefined {
@@ -76,12 +71,9 @@ export function enrolmentOf(
   if (birthDate > moment.today) {
     return findings.refuse(row, 'birthDate', 'future_date');
   }
-  const facility = directory.facilityOf(row);
   const activity = directory.activityOf(row);
   const plan =
-    facility &&
-    activity &&
-    directory.planOf(row, facility, activity.id, row.values.plan);
+    activity && directory.planOf(row, facility, activity.id, row.values.plan);
   if (!plan) {
     return undefined;
   }
@@ -94,7 +86,10 @@ export function enrolmentOf(
   }
   const searchName = foldText(fullName);
   return {
-    id: idFor(searchName, birthDate, plan.id, startDate),
+    id: uuidFromName(
+      [searchName, birthDate, plan.id, startDate].join(),
+      ENROLMENTS,
+    ),
     row,
     searchName,
     facility,

@@ -48,14 +48,13 @@ export const memberReader: RowReader<MemberValues> = {
     ['birthDate', format.date(values.birthDate)],
     ['phone', values.phone ? format.phone(values.phone) : ''],
     ['facility', values.facility],
-    ['plan', `${values.activity} · ${values.plan}`],
+    ['plan', `${values.activity}\n${values.plan}`],
     [
       'slots',
-      format.list(
-        values.slots.map(
-          ({weekday, start}) => `${format.weekday(weekday)} ${start}`,
-        ),
-      ),
+
+      values.slots
+        .map(({weekday, start}) => `${format.weekday(weekday)} ${start}`)
+        .join('\n'),
     ],
     ['startDate', format.date(values.startDate)],
   ],

@@ -3,7 +3,7 @@ import type {ManagedSlot} from '@douz/domain/contracts/managed-catalogue';
 import {periodsOverlap, plusDays} from '@douz/domain/rules/calendar';
 import {seatsLeft, slotsOverlap} from '@douz/domain/rules/slots';
 import type {Place} from '../findings';
-import {groupsOf, type Group} from '../groups';
+import {groupsOf} from '../groups';
 import type {ImportContext} from '../import-context';
 import type {Enrolment} from './enrolment';
 import type {MemberRecord} from './records';
@@ -15,6 +15,14 @@ export interface Admission {
   isNewPerson: boolean;
   /** The period that it follows without a break. */
   renews: Pick<MemberRecord, 'id' | 'chainId'> | undefined;
+}
+
+/** What the rolls of a file's facilities add up to. */
+export interface RollTotals {
+  /** The subscription of each row, new or not. */
+  subscriptionIds: Set<string>;
+  /** By slot id, the last row that takes a seat in it. */
+  lastSeated: Map<string, Place>;
 }
 
 const personKey = ({searchName, row}: Enrolment) =>
@@ -30,19 +38,18 @@ function saysTheSame(
   );
 }
 
-/** Decides, row by row, who is new, who is already there and who cannot come in. */
+/** Decides, for one facility, who is new, who is already there and who cannot come in. */
 export class Roll {
   readonly admissions: Admission[] = [];
-  /** The subscription of each row, new or not. */
-  readonly subscriptionIds = new Map<Enrolment, string>();
-  /** By slot id, the last row that takes a seat in it. */
-  readonly lastSeated = new Map<string, Place>();
 
-  constructor(private readonly context: ImportContext) {}
+  constructor(
+    private readonly context: ImportContext,
+    private readonly totals: RollTotals,
+  ) {}
 
   /** A name and a birth date are one person within a facility; across a country they are not. */
-  addFacility(
-    enrolments: Group<Enrolment>,
+  add(
+    enrolments: readonly Enrolment[],
     records: readonly MemberRecord[],
   ): void {
     const byId = new Map(records.map(record => [record.id, record]));
@@ -74,7 +81,7 @@ export class Roll {
             record.planId === plan.id &&
             record.startDate === startDate,
         );
-      this.subscriptionIds.set(enrolment, same?.id ?? id);
+      this.totals.subscriptionIds.add(same?.id ?? id);
 
       if (!same) {
         this.checkClashes(enrolment, held);
@@ -157,7 +164,7 @@ export class Roll {
     }
     for (const slot of slots) {
       slot.booked += 1;
-      this.lastSeated.set(slot.id, row);
+      this.totals.lastSeated.set(slot.id, row);
     }
   }
 }

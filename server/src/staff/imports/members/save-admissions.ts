@@ -4,16 +4,16 @@ import {ageOn} from '@douz/domain/rules/calendar';
 import {toCentimes} from '@douz/domain/rules/money';
 import {dayEnd, toIso} from '@douz/domain/rules/time';
 import {drawReference} from '@douz/domain/text/codes';
-import {and, gt, sql} from 'drizzle-orm';
+import {and, gt, inArray, sql} from 'drizzle-orm';
 import {beneficiaries} from '../../../beneficiaries/beneficiaries.tables';
 import {slots} from '../../../catalogue/catalogue.tables';
 import {seatsTakenAt} from '../../../catalogue/seats';
-import {sellingTransaction} from '../../../orders/insert-order';
+import type {Transaction} from '../../../database/database';
 import {subscriptions} from '../../../subscriptions/subscriptions.tables';
 import type {Moment} from '../../../time/network-clock';
 import type {ImportContext} from '../import-context';
 import {lockManySlots} from '../lock-many-slots';
-import type {Admission, Roll} from './roll';
+import type {Admission, RollTotals} from './roll';
 
 function personOf(
   {personId, enrolment}: Admission,
@@ -59,6 +59,24 @@ function subscriptionOf(
   };
 }
 
+/** Among a million references, one file of 50,000 in twenty draws one that exists. */
+async function redrawTakenReferences(
+  tx: Transaction,
+  rows: {reference: string}[],
+): Promise<void> {
+  const drawn = [...new Set(rows.map(row => row.reference))];
+  const taken = await tx.$count(
+    subscriptions,
+    inArray(subscriptions.reference, drawn),
+  );
+  if (taken > 0 || drawn.length < rows.length) {
+    for (const row of rows) {
+      row.reference = drawReference(randomInt);
+    }
+    await redrawTakenReferences(tx, rows);
+  }
+}
+
 export async function saveAdmissions(
   {tx, moment}: ImportContext,
   admissions: readonly Admission[],
@@ -69,11 +87,9 @@ export async function saveAdmissions(
       .insert(beneficiaries)
       .values(newcomers.map(each => personOf(each, moment)));
   }
-  await sellingTransaction(tx, attempt =>
-    attempt
-      .insert(subscriptions)
-      .values(admissions.map(each => subscriptionOf(each, moment))),
-  );
+  const rows = admissions.map(each => subscriptionOf(each, moment));
+  await redrawTakenReferences(tx, rows);
+  await tx.insert(subscriptions).values(rows);
 }
 
 /**
@@ -82,7 +98,7 @@ export async function saveAdmissions(
  */
 export async function confirmSeats(
   {tx, moment, findings}: ImportContext,
-  {lastSeated}: Roll,
+  {lastSeated}: RollTotals,
 ): Promise<void> {
   const slotIds = [...lastSeated.keys()];
   await lockManySlots(tx, slotIds);
