@@ -1,0 +1,9 @@
+import type {
+  ManagedActivity,
+  ManagedFacility,
+} from '@douz/domain/contracts/managed-catalogue';
+
+export interface FacilityProps {
+  facility: ManagedFacility;
+  activities: readonly ManagedActivity[];
+}
