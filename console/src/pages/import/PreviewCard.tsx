@@ -1,0 +1,58 @@
+import {importTables} from '@douz/domain/contracts/import-columns';
+import type {TablePreview} from '@douz/domain/contracts/imports';
+import clsx from 'clsx';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card/Card';
+import {DataTable} from '../../components/Table/DataTable';
+import {useFormat} from '../../i18n/useFormat';
+
+/** Names may wrap; dates, times and numbers may not. */
+function Lines({text}: {text: string}) {
+  return text.split('\n').map((line, index) => (
+    <span
+      key={index}
+      className={clsx('block', /\d\d/.test(line) && 'sm:whitespace-nowrap')}>
+      <bdi>{line}</bdi>
+    </span>
+  ));
+}
+
+export function PreviewCard({preview}: {preview: TablePreview}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const title = [
+    ...new Set([
+      format.name(importTables[preview.table].titles),
+      preview.sheet,
+    ]),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const columns = preview.columns.map((header, index) => ({
+    header,
+    cell: ({cells}: TablePreview['rows'][number]) => (
+      <Lines text={cells[index] || '–'} />
+    ),
+  }));
+  return (
+    <Card
+      title={title}
+      actions={
+        <p className="font-normal text-ink-soft">
+          {t('import.rowsShown', {
+            shown: preview.rows.length,
+            total: format.number(preview.rowCount),
+          })}
+        </p>
+      }>
+      <div className="sm:text-small">
+        <DataTable
+          label={title}
+          rows={preview.rows}
+          rowKey={({row}) => row}
+          columns={columns}
+        />
+      </div>
+    </Card>
+  );
+}
