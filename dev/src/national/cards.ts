@@ -1,8 +1,8 @@
 import {PASS_LIFETIME} from '@douz/domain/rules/passes';
 import {SECOND} from '@douz/domain/rules/time';
 import {PassCodec} from '@douz/server/access/pass-codec';
-import type {Call} from '../load';
-import type {Rig} from '../rig';
+import type {Call} from './calls';
+import type {Deployment} from './deployment';
 import {FAMILIES_PER_FACILITY, FAMILY_SIZE, gateKeyOf, idOf} from './numbering';
 
 export interface Card {
@@ -12,7 +12,7 @@ export interface Card {
 }
 
 /** Makes every present subscription able to enter once more, right now. */
-export async function reopenGates({pool, clock}: Rig): Promise<void> {
+export async function reopenGates({pool, clock}: Deployment): Promise<void> {
   const today = [clock.today()];
   await pool.query(
     "update slots set weekday = extract(dow from $1::date) where end_time = '24:00' and weekday <> extract(dow from $1::date)",
@@ -26,7 +26,7 @@ export async function reopenGates({pool, clock}: Rig): Promise<void> {
 
 /** The tokens that as many different people, at most, would show for the next minute. */
 export function signCards(
-  {settings, facilities}: Rig,
+  {settings, facilities}: Deployment,
   most: number,
 ): Promise<Card[]> {
   const codec = new PassCodec(settings);

@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {cmiNotice, openHostedPage} from '@douz/dev/processors/cmi-notices';
 import type {Order, PaymentMethod} from '@douz/domain/contracts/orders';
-import {send, type Call} from '../load';
-import type {Rig} from '../rig';
+import {send, type Call} from './calls';
+import type {Deployment} from './deployment';
 import {idOf, type Family} from './numbering';
 
 export interface NewClass {
@@ -14,7 +14,7 @@ let classesOpened = 0;
 
 /** A plan at the first facility whose two slots clash with nothing that anyone holds. */
 export async function openClass(
-  {pool, clock}: Rig,
+  {pool, clock}: Deployment,
   capacity: number,
 ): Promise<NewClass> {
   const [planId, ...slotIds] = [randomUUID(), randomUUID(), randomUUID()];
@@ -64,8 +64,8 @@ export function orderOf(
   };
 }
 
-export async function place(rig: Rig, order: Call): Promise<Order> {
-  return JSON.parse(String(await send(rig.url, order)));
+export async function place({url}: Deployment, order: Call): Promise<Order> {
+  return JSON.parse(String(await send(url, order)));
 }
 
 /** Opens the order's page, and gives the callback that CMI would then send. */

@@ -1,0 +1,51 @@
+import {Pool, type Dispatcher} from 'undici';
+
+export interface Call {
+  method?: Dispatcher.HttpMethod;
+  path: string;
+  token?: string;
+  /** An object is sent as JSON. */
+  body?: object | string;
+  headers?: Record<string, string>;
+  /** Text that the answer must hold, so that a refusal never passes for a success. */
+  expects?: string;
+}
+
+const pools = new Map<string, Pool>();
+
+/** Gives the answer, whatever its status. */
+export async function exchange(
+  url: string,
+  {method = 'GET', path, token, body, headers}: Call,
+) {
+  const pool = pools.get(url) ?? new Pool(url);
+  pools.set(url, pool);
+  const isJson = typeof body === 'object' && !Buffer.isBuffer(body);
+  const response = await pool.request({
+    method,
+    path,
+    body: isJson ? JSON.stringify(body) : body,
+    headers: {
+      ...(token && {authorization: `Bearer ${token}`}),
+      ...(isJson && {'content-type': 'application/json'}),
+      ...headers,
+    },
+  });
+  return {
+    status: response.statusCode,
+    type: String(response.headers['content-type'] ?? ''),
+    bytes: Buffer.from(await response.body.arrayBuffer()),
+  };
+}
+
+/** Gives the answer's bytes, and throws unless it is a success. */
+export async function send(url: string, call: Call): Promise<Buffer> {
+  const {method = 'GET', path, expects = ''} = call;
+  const {status, bytes} = await exchange(url, call);
+  if (status >= 400 || !bytes.includes(expects)) {
+    throw new Error(
+      `${method} ${path} answered ${status} ${bytes.toString('utf8', 0, 300)}`,
+    );
+  }
+  return bytes;
+}
