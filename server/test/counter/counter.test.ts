@@ -35,13 +35,19 @@ describe('cash against a code', () => {
     const colleague = await addStaff(world, 'cashier', plan.facilityId);
     expect(
       await ok(cashier.post('/staff/cash-payments/lookup', {paymentCode})),
-    ).toMatchObject({status: 'pending', total: 200});
+    ).toMatchObject({
+      status: 'pending',
+      total: 200,
+      holderName: 'Amina Alaoui',
+      collected: null,
+    });
     const [first, second] = await Promise.all([
       ok(take(cashier, paymentCode)),
       ok(take(colleague, groupDigits(paymentCode))),
     ]);
     expect(first.status).toBe('paid');
     expect(second).toEqual(first);
+    expect([cashier.id, colleague.id]).toContain(first.collected.by.id);
     expect(await ok(member.get('/invoices'))).toMatchObject([
       {kind: 'receipt', tender: 'cash'},
       {kind: 'invoice'},
@@ -78,6 +84,13 @@ describe('cash against a code', () => {
     expect(await take(elsewhere, paymentCode)).toMatchObject(
       refused(404, 'not_found'),
     );
+    const lookup = await elsewhere.post('/staff/cash-payments/lookup', {
+      paymentCode,
+    });
+    expect(lookup).toMatchObject(
+      refused(404, 'other_facility', {names: {en: 'Al Amal Pool'}}),
+    );
+    expect(JSON.stringify(lookup.body)).not.toMatch(/Amina|200/);
     expect(await take(cashier, '0000000001')).toMatchObject(
       refused(400, 'invalid_input', {field: 'paymentCode'}),
     );

@@ -1,15 +1,20 @@
 import {
   cashPaymentSchema,
+  counterOrderSchema,
   onSiteRegistrationSchema,
   onSiteRenewalSchema,
   onSiteSaleSchema,
+  tillQuerySchema,
+  tillSchema,
   type CashPayment,
   type OnSiteRegistration,
   type OnSiteRenewal,
+  type OnSiteRequest,
+  type TillQuery,
 } from '@douz/domain/contracts/counter';
-import {orderSchema, quoteSchema} from '@douz/domain/contracts/orders';
+import {quoteSchema} from '@douz/domain/contracts/orders';
 import type {Language} from '@douz/domain/contracts/values';
-import {Body, Controller, Post} from '@nestjs/common';
+import {Body, Controller, Get, Post, Query} from '@nestjs/common';
 import {ApiHeader} from '@nestjs/swagger';
 import {ForStaff} from '../../http/access-rules';
 import {Answers} from '../../http/answers';
@@ -17,6 +22,7 @@ import {AskedLanguage, CallingStaff, IdempotencyKey} from '../../http/caller';
 import type {StaffCaller} from '../staff-caller';
 import {CashPaymentsService} from './cash-payments.service';
 import {OnSiteSalesService} from './on-site-sales.service';
+import {TillService} from './till.service';
 
 @Controller('staff')
 @ForStaff('cashier', 'manager')
@@ -24,11 +30,12 @@ export class CounterController {
   constructor(
     private readonly cash: CashPaymentsService,
     private readonly sales: OnSiteSalesService,
+    private readonly till: TillService,
   ) {}
 
   // A POST, so that the code stays out of addresses and proxies' logs.
   @Post('cash-payments/lookup')
-  @Answers('Find the order of a payment code', orderSchema)
+  @Answers('Find the order of a payment code', counterOrderSchema)
   find(
     @CallingStaff() cashier: StaffCaller,
     @Body({schema: cashPaymentSchema}) {paymentCode}: CashPayment,
@@ -37,7 +44,7 @@ export class CounterController {
   }
 
   @Post('cash-payments')
-  @Answers('Take the cash for a payment code', orderSchema)
+  @Answers('Take the cash for a payment code', counterOrderSchema)
   take(
     @CallingStaff() cashier: StaffCaller,
     @Body({schema: cashPaymentSchema}) {paymentCode}: CashPayment,
@@ -50,7 +57,7 @@ export class CounterController {
   quote(
     @CallingStaff() cashier: StaffCaller,
     @Body({schema: onSiteRenewalSchema.or(onSiteRegistrationSchema)})
-    request: OnSiteRenewal | OnSiteRegistration,
+    request: OnSiteRequest,
   ) {
     return this.sales.quote(cashier, request);
   }
@@ -77,5 +84,14 @@ export class CounterController {
     @AskedLanguage() language?: Language,
   ) {
     return this.sales.sell({cashier, idempotencyKey, request, language});
+  }
+
+  @Get('till')
+  @Answers('Get a day’s cash takings, by cashier', tillSchema)
+  takings(
+    @CallingStaff() caller: StaffCaller,
+    @Query({schema: tillQuerySchema}) query: TillQuery,
+  ) {
+    return this.till.read(caller, query);
   }
 }

@@ -1,8 +1,4 @@
-import type {
-  OnSiteRegistration,
-  OnSiteRenewal,
-  OnSiteSale,
-} from '@douz/domain/contracts/counter';
+import type {OnSiteRequest, OnSiteSale} from '@douz/domain/contracts/counter';
 import {quoteSchema, type Quote} from '@douz/domain/contracts/orders';
 import type {Language} from '@douz/domain/contracts/values';
 import {found} from '@douz/domain/failures/refusal';
@@ -29,12 +25,10 @@ import {
   type OnSiteParty,
 } from './on-site-party';
 
-type Request = OnSiteRegistration | OnSiteRenewal;
-
 export interface Selling {
   cashier: StaffCaller;
   idempotencyKey: string;
-  request: Request;
+  request: OnSiteRequest;
   /** Of the receipt. */
   language?: Language;
 }
@@ -49,7 +43,7 @@ export class OnSiteSalesService {
     private readonly settlement: SettlementService,
   ) {}
 
-  quote(cashier: StaffCaller, request: Request): Promise<Quote> {
+  quote(cashier: StaffCaller, request: OnSiteRequest): Promise<Quote> {
     return this.db.transaction(async tx => {
       const party = await this.partyOf(tx, cashier, request);
       const {sale} = await priceParty(tx, party, request, this.clock.read());
@@ -73,7 +67,7 @@ export class OnSiteSalesService {
   private partyOf(
     tx: Transaction,
     cashier: StaffCaller,
-    request: Request,
+    request: OnSiteRequest,
   ): Promise<OnSiteParty> {
     return 'subscriptionId' in request
       ? renewingOnSite(tx, cashier, request.subscriptionId, this.clock.read())
