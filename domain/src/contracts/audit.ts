@@ -1,4 +1,9 @@
 import * as z from 'zod';
+import {counterActions} from './counter';
+import {gateActions} from './gate';
+import {importActions} from './imports';
+import {catalogueActions} from './managed-catalogue';
+import {memberActions} from './members';
 import {moneyActions, scopeSchema} from './money';
 import {staffActions, staffRoles} from './staff';
 import {
@@ -10,6 +15,11 @@ import {
 
 /** Every change that staff can make, by the topic that the log filters on. */
 export const actionsByTopic = {
+  counter: counterActions,
+  members: memberActions,
+  gate: gateActions,
+  catalogue: catalogueActions,
+  import: importActions,
   money: moneyActions,
   staff: staffActions,
 } as const;
