@@ -1,5 +1,6 @@
 import {signUp} from '@douz/dev/backstage/member';
-import {DAY} from '@douz/domain/rules/time';
+import {facilityIds} from '@douz/dev/sample/venues';
+import {DAY, MINUTE} from '@douz/domain/rules/time';
 import {screen} from '@testing-library/react-native';
 import {renderApp} from '../support/renderApp';
 import {button, press, renderFamilyApp} from './familyApp';
@@ -46,4 +47,24 @@ test('the family’s week says who goes when, a week at a time', async () => {
   await press('Next week');
   expect(screen.getByText('Wednesday 17 March')).toBeOnTheScreen();
   expect(screen.queryByText('Salma Bennani')).toBeNull();
+});
+
+test('a closure is announced with its reason, and moves the next session', async () => {
+  const {api, advanceClock} = await renderFamilyApp();
+  await screen.findByText('Today, 15:00');
+  api.network.facilities.find(({id}) => id === facilityIds.family).closures = [
+    {
+      id: crypto.randomUUID(),
+      startDate: '2027-03-10',
+      endDate: '2027-03-10',
+      reasons: {fr: 'Vidange', ar: 'تفريغ الحوض', en: 'Pool draining'},
+    },
+  ];
+  await advanceClock(MINUTE);
+
+  expect(
+    await screen.findByText(/is closed on Wednesday 10 March/),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Pool draining')).toBeOnTheScreen();
+  expect(screen.getByText('Tomorrow, 19:00')).toBeOnTheScreen();
 });
