@@ -17,12 +17,15 @@ export function InnerHeader({title, end, onBack}: Props) {
   const goBack = useGoBack();
   return (
     <View className="flex-row items-center gap-3 px-5 py-3">
-      <IconButton
-        mirrored
-        glyph={Backward}
-        label={t('common.back')}
-        onPress={onBack ?? goBack}
-      />
+      {/* The ground keeps the button clear over a picture. */}
+      <View className="rounded-full bg-page">
+        <IconButton
+          mirrored
+          glyph={Backward}
+          label={t('common.back')}
+          onPress={onBack ?? goBack}
+        />
+      </View>
       <View className="flex-1">
         {title ? (
           <Text

@@ -8,6 +8,7 @@ import {
   useScrolling,
   type ScrollingFrameProps,
 } from '../../../components/Screen/useScrolling';
+import {useOnline} from '../../../utils/hooks/connection';
 
 /** The header's height, and as much of the picture as the panel's corners cover. */
 const HIDDEN_OF_ART = 68 + 28;
@@ -22,12 +23,15 @@ export function ArtScreen({icon, title, children, ...frame}: Props) {
   const scrolling = useScrolling(frame);
   const [panelTop, setPanelTop] = useState(Infinity);
   const [isCovered, setCovered] = useState(false);
+  // The Offline banner would lie across the picture.
+  const hasArt = useOnline();
 
   return (
     <Screen
       {...frame}
       title={isCovered ? title : ''}
       backdrop={
+        hasArt &&
         !isCovered && (
           <View className="absolute inset-0">
             <View className="column">
@@ -42,9 +46,11 @@ export function ArtScreen({icon, title, children, ...frame}: Props) {
         onScroll={({nativeEvent}) =>
           setCovered(nativeEvent.contentOffset.y >= panelTop)
         }>
-        <View className="-mx-5" style={{marginTop: -top - HIDDEN_OF_ART}}>
-          <View className="aspect-[4/3] w-full" />
-        </View>
+        {hasArt && (
+          <View className="-mx-5" style={{marginTop: -top - HIDDEN_OF_ART}}>
+            <View className="aspect-[4/3] w-full" />
+          </View>
+        )}
         <View
           onLayout={({nativeEvent}) => setPanelTop(nativeEvent.layout.y)}
           className="-mx-5 gap-4 rounded-t-3xl bg-page px-5 pt-6">

@@ -57,21 +57,25 @@ export function FacilityPage({facility, offer, wishes}: Props) {
       />
       <Section title={t('facilities.plans')}>
         <ActivityChips {...{activities, shown}} onChange={setActivityId} />
-        <QueryView query={offer}>
-          {({plans}) =>
-            plans.length === 0 ? (
-              <Notice message={t('facilities.noPlans')} />
-            ) : (
-              plansFor(plans, shown).map(plan => (
-                <PlanCard
-                  key={plan.id}
-                  plan={plan}
-                  onPress={isOnline ? () => register(plan.id) : undefined}
-                />
-              ))
-            )
-          }
-        </QueryView>
+        {!isOnline && !offer.data ? (
+          <Notice message={t('facilities.plansOffline')} />
+        ) : (
+          <QueryView query={offer}>
+            {({plans}) =>
+              plans.length === 0 ? (
+                <Notice message={t('facilities.noPlans')} />
+              ) : (
+                plansFor(plans, shown).map(plan => (
+                  <PlanCard
+                    key={plan.id}
+                    plan={plan}
+                    onPress={isOnline ? () => register(plan.id) : undefined}
+                  />
+                ))
+              )
+            }
+          </QueryView>
+        )}
       </Section>
       <Section title={t('facilities.hours')}>
         <WeeklyHours hours={facility.openingHours} />
