@@ -27,6 +27,9 @@ interface Props extends Pick<FrameProps, 'title' | 'heading' | 'backdrop'> {
   promotion?: Promotion;
 }
 
+/** About one row: a keystroke may have to draw every mounted row again. */
+const DRAW_AHEAD = 120;
+
 const idOf = (listing: Listing) => listing.facility.id;
 
 export function FacilityList({promotion, ...frame}: Props) {
@@ -77,6 +80,7 @@ export function FacilityList({promotion, ...frame}: Props) {
       }
       onRefresh={refresh}
       data={found}
+      drawDistance={DRAW_AHEAD}
       keyExtractor={idOf}
       renderItem={renderRow}
       ListHeaderComponent={
