@@ -28,7 +28,7 @@ test('a slot that fills up meanwhile is marked, and another can be chosen', asyn
   await press('Continue');
   await screen.findByText('Total');
   await press('Continue');
-  await press('Get a payment code');
+  await askForCode();
   expect(await screen.findByTestId('payment-code')).toBeOnTheScreen();
 });
 

@@ -65,7 +65,7 @@ export function SummaryStep(props: StepProps) {
           ? {label: t('wizard.promo.applyCode'), onPress: promoForm.apply}
           : undefined
       }
-      outcome={quoted && {agreedTotal: quoted.total}}>
+      outcome={quoted && {agreedTotal: quoted.total, collector: undefined}}>
       {draft.setback === 'already_renewed' && <PendingOrders />}
       {hasRemedy(error) ? (
         // Only a renewal stays here when refused: it has no earlier step.
