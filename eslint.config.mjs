@@ -51,7 +51,14 @@ export default [
   ...reactNative.filter(config => !config.plugins?.['ft-flow']),
   {
     settings: {react: {version: '19.2'}, jest: {version: 29}},
-    rules: {'no-void': ['error', {allowAsStatement: true}]},
+    rules: {
+      'no-void': ['error', {allowAsStatement: true}],
+      // A table column's `cell` is called, never mounted.
+      'react/no-unstable-nested-components': [
+        'warn',
+        {propNamePattern: '{render*,cell}'},
+      ],
+    },
   },
   {
     files: ['**/*.{ts,tsx}'],
