@@ -18,7 +18,7 @@ import {
 
 export const MOST_BANDS = 12;
 export const MOST_RANGES_A_DAY = 4;
-export const LARGEST_CAPACITY = 10_000;
+const LARGEST_CAPACITY = 10_000;
 
 export const endsBeforeStart = (field: string) => ({
   error: 'ends_before_start',

@@ -41,6 +41,7 @@ const fileProblems = [
   'broken_quotes',
   'too_much_data',
   'too_many_rows',
+  'too_many_items',
   'no_header',
   'wrong_kind',
   'no_rows',
@@ -143,7 +144,7 @@ const importReportSchema = z.object({
 export type ImportReport = z.infer<typeof importReportSchema>;
 
 /** Only `applied` has saved anything. */
-export const importStatuses = [
+const importStatuses = [
   'running',
   'rejected',
   'previewed',

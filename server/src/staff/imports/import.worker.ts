@@ -16,7 +16,7 @@ async function work({databaseUrl, job}: WorkerOrders): Promise<void> {
   // Not the server's pool, whose time limits are made for requests.
   const client = new Client({connectionString: databaseUrl});
   await client.connect();
-  await runImport(databaseOn(client), job, percent => void tell({percent}));
+  await runImport(databaseOn(client), job, percent => tell({percent}));
   await client.end();
 }
 

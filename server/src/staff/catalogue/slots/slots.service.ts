@@ -47,7 +47,7 @@ export class SlotsService {
         const slot = {...draft, id: randomUUID(), facilityId};
         await edit.tx.insert(slots).values(slot);
         await offerIn(edit.tx, slot.id, slot.planIds);
-        await edit.audit('slot_added', slot.id, slotLabel(slot));
+        await edit.audit('slot_added', slot.id, await slotLabel(edit.tx, slot));
         facility.slots.push({...slot, booked: 0, sold: false, archived: false});
         created.push({id: slot.id});
       }
@@ -67,7 +67,7 @@ export class SlotsService {
       const {planIds, ...columns} = draft;
       await edit.tx.update(slots).set(columns).where(eq(slots.id, id));
       await offerIn(edit.tx, id, planIds);
-      await edit.audit('slot_changed', id, slotLabel(draft));
+      await edit.audit('slot_changed', id, await slotLabel(edit.tx, draft));
     });
   }
 
@@ -75,7 +75,7 @@ export class SlotsService {
     return this.editor.editAt<Removal>(caller, facilityId, async edit => {
       const {slot} = await lockSlot(edit, id);
       const outcome = await deleteOrArchive(edit.tx, slots, slot, edit.now);
-      await edit.audit(`slot_${outcome}`, id, slotLabel(slot));
+      await edit.audit(`slot_${outcome}`, id, await slotLabel(edit.tx, slot));
       return {outcome};
     });
   }
@@ -85,7 +85,7 @@ export class SlotsService {
       const {facility, slot} = await lockSlot(edit, id);
       refuseFaults(slotFaults(slot, facility));
       await unarchive(edit.tx, slots, id);
-      await edit.audit('slot_restored', id, slotLabel(slot));
+      await edit.audit('slot_restored', id, await slotLabel(edit.tx, slot));
     });
   }
 }

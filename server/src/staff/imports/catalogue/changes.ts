@@ -1,6 +1,10 @@
 import {isDeepStrictEqual} from 'node:util';
 import type {Tally} from '@douz/domain/contracts/imports';
 import type {Localized} from '@douz/domain/contracts/values';
+import {UnusableFile} from '../files/sheet';
+
+/** The network's facilities or activities; one facility's plans or slots. */
+const LONGEST_LIST = 2000;
 
 /** An import never renames, and a translation left empty keeps the one there is. */
 export function mergedNames(
@@ -22,6 +26,9 @@ export class Changes<Item extends object> {
   constructor(private readonly subject: Tally['subject']) {}
 
   add(list: Item[], item: Item): Item {
+    if (list.length >= LONGEST_LIST) {
+      throw new UnusableFile({code: 'too_many_items', figure: LONGEST_LIST});
+    }
     list.push(item);
     this.outcomes.set(item, 'added');
     return item;

@@ -56,7 +56,7 @@ export const hoursCell = cell((text, refuse) => {
   return ranges;
 });
 
-export interface NamedSlot {
+interface NamedSlot {
   weekday: number;
   start: ClockTime;
   end?: ClockTime;

@@ -38,6 +38,15 @@ function saysTheSame(
   );
 }
 
+function clashesWith(
+  {slotIds}: MemberRecord,
+  {facility, slots}: Enrolment,
+): boolean {
+  return facility.slots
+    .filter(other => slotIds.includes(other.id))
+    .some(other => slots.some(slot => slotsOverlap(slot, other)));
+}
+
 /** Decides, for one facility, who is new, who is already there and who cannot come in. */
 export class Roll {
   readonly admissions: Admission[] = [];
@@ -69,10 +78,14 @@ export class Roll {
   }
 
   private addPerson(enrolments: Enrolment[], history: MemberRecord[]): void {
+    const {findings} = this.context;
     enrolments.sort((a, b) => a.startDate.localeCompare(b.startDate));
     for (const enrolment of enrolments) {
       const {id, plan, startDate, row} = enrolment;
       const held = history.filter(({status}) => status !== 'cancelled');
+      const concurrent = held.filter(record =>
+        periodsOverlap(record, enrolment),
+      );
       const same =
         history.find(record => record.id === id) ??
         held.find(
@@ -83,30 +96,17 @@ export class Roll {
         );
       this.totals.subscriptionIds.add(same?.id ?? id);
 
-      if (!same) {
-        this.checkClashes(enrolment, held);
+      if (same) {
+        if (same.status !== 'cancelled' && !saysTheSame(same, enrolment)) {
+          findings.refuse(row, 'fullName', 'already_subscribed');
+        }
+      } else if (concurrent.some(({planId}) => planId === plan.id)) {
+        findings.refuse(row, 'fullName', 'already_subscribed');
+      } else if (concurrent.some(record => clashesWith(record, enrolment))) {
+        findings.refuse(row, 'slots', 'slots_overlap');
+      } else {
         history.push(this.admit(enrolment, history, held));
-      } else if (same.status !== 'cancelled' && !saysTheSame(same, enrolment)) {
-        this.context.findings.refuse(row, 'fullName', 'already_subscribed');
       }
-    }
-  }
-
-  private checkClashes(
-    enrolment: Enrolment,
-    held: readonly MemberRecord[],
-  ): void {
-    const {row, plan, slots, facility} = enrolment;
-    const concurrent = held.filter(record => periodsOverlap(record, enrolment));
-    const busy = concurrent.flatMap(({slotIds}) =>
-      facility.slots.filter(slot => slotIds.includes(slot.id)),
-    );
-    if (concurrent.some(({planId}) => planId === plan.id)) {
-      this.context.findings.refuse(row, 'fullName', 'already_subscribed');
-    } else if (
-      busy.some(other => slots.some(slot => slotsOverlap(slot, other)))
-    ) {
-      this.context.findings.refuse(row, 'slots', 'slots_overlap');
     }
   }
 
