@@ -7,7 +7,7 @@ import {MINUTE} from '@douz/domain/rules/time';
 import {importPaths as paths} from '../routes/catalogue';
 import {http} from './http/client';
 
-export interface ImportUpload extends ImportRequest {
+interface ImportUpload extends ImportRequest {
   bytes: ArrayBuffer;
 }
 

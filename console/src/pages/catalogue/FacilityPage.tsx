@@ -32,7 +32,7 @@ export function FacilityPage(offer: FacilityProps) {
       description={whereabouts.filter(Boolean).map((part, index) => (
         <span key={index}>
           {index > 0 && ' · '}
-          <bdi>{part}</bdi>
+          <bdi className="inline-block">{part}</bdi>
         </span>
       ))}
       back={isAdmin ? '/catalogue/network' : undefined}

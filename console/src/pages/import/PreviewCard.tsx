@@ -3,7 +3,7 @@ import type {TablePreview} from '@douz/domain/contracts/imports';
 import clsx from 'clsx';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card/Card';
-import {DataTable} from '../../components/Table/DataTable';
+import {DataTable, type TableColumn} from '../../components/Table/DataTable';
 import {useFormat} from '../../i18n/useFormat';
 
 /** Names may wrap; dates, times and numbers may not. */
@@ -17,6 +17,13 @@ function Lines({text}: {text: string}) {
   ));
 }
 
+function columnAt(
+  header: string,
+  index: number,
+): TableColumn<TablePreview['rows'][number]> {
+  return {header, cell: ({cells}) => <Lines text={cells[index] || '–'} />};
+}
+
 export function PreviewCard({preview}: {preview: TablePreview}) {
   const {t} = useTranslation();
   const format = useFormat();
@@ -28,12 +35,6 @@ export function PreviewCard({preview}: {preview: TablePreview}) {
   ]
     .filter(Boolean)
     .join(' · ');
-  const columns = preview.columns.map((header, index) => ({
-    header,
-    cell: ({cells}: TablePreview['rows'][number]) => (
-      <Lines text={cells[index] || '–'} />
-    ),
-  }));
   return (
     <Card
       title={title}
@@ -50,7 +51,7 @@ export function PreviewCard({preview}: {preview: TablePreview}) {
           label={title}
           rows={preview.rows}
           rowKey={({row}) => row}
-          columns={columns}
+          columns={preview.columns.map(columnAt)}
         />
       </div>
     </Card>

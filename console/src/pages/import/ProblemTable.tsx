@@ -6,8 +6,35 @@ import {
 import {isCatalogueFailure} from '@douz/domain/failures/catalogue';
 import clsx from 'clsx';
 import {useTranslation} from 'react-i18next';
-import {DataTable} from '../../components/Table/DataTable';
+import {DataTable, type TableColumn} from '../../components/Table/DataTable';
 import {useFormat} from '../../i18n/useFormat';
+
+const PARTS = ['row', 'sheet', 'column', 'value'] as const;
+
+function columnFor(
+  part: (typeof PARTS)[number],
+  header: string,
+): TableColumn<ImportProblem> {
+  const look = clsx(
+    part === 'row' && 'font-semibold',
+    part === 'value' &&
+      'rounded-lg bg-danger-tint box-decoration-clone px-2 py-0.5 text-danger-ink',
+  );
+  // On a phone, the first column has no header beside it.
+  const prefix = part === 'row' && (
+    <span className="me-1 sm:hidden">{header}</span>
+  );
+  return {
+    header,
+    cell: problem =>
+      problem[part] && (
+        <bdi className={look}>
+          {prefix}
+          {problem[part]}
+        </bdi>
+      ),
+  };
+}
 
 export function ProblemTable({
   report: {problems, problemCount},
@@ -24,22 +51,9 @@ export function ProblemTable({
       ? t(`errors.${code}`)
       : t(`import.problems.${code}`, {figure, rows});
 
-  const places = (['row', 'sheet', 'column', 'value'] as const)
-    .filter(part => problems.some(problem => problem[part] !== undefined))
-    .map(part => ({
-      header: t(`import.${part}`),
-      cell: (problem: ImportProblem) => (
-        <bdi
-          className={clsx(
-            part === 'row' && 'font-semibold',
-            part === 'value' &&
-              problem.value &&
-              'rounded-lg bg-danger-tint box-decoration-clone px-2 py-0.5 text-danger-ink',
-          )}>
-          {problem[part]}
-        </bdi>
-      ),
-    }));
+  const places = PARTS.filter(part =>
+    problems.some(problem => problem[part] !== undefined),
+  ).map(part => columnFor(part, t(`import.${part}`)));
 
   if (places.length === 0) {
     return <p>{problems.map(sentenceFor).join(' ')}</p>;

@@ -4,11 +4,10 @@ import {
   type ImportKind,
   type TemplateName,
 } from '@douz/domain/contracts/imports';
-import {DocumentDownload, DocumentText} from 'iconsax-reactjs';
+import {DocumentDownload} from 'iconsax-reactjs';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button/Button';
 import {Card} from '../../components/Card/Card';
-import {ActionMenu} from '../../components/Menu/ActionMenu';
 import {useFormat} from '../../i18n/useFormat';
 import {importPaths} from '../../routes/catalogue';
 import {useDownload} from '../../utils/hooks/files';
@@ -30,7 +29,7 @@ export function TemplateCard({kind}: {kind: ImportKind}) {
       <p className="flex-1 font-normal text-ink-soft">
         {t(`import.template.${kind}Again`)}
       </p>
-      <div className="flex flex-wrap gap-2">
+      <div className="flex flex-wrap gap-x-4 gap-y-1">
         <Button
           variant="secondary"
           glyph={DocumentDownload}
@@ -38,15 +37,18 @@ export function TemplateCard({kind}: {kind: ImportKind}) {
           onPress={() => get(`${kind}.xlsx`)}>
           {t('import.template.excel')}
         </Button>
-        <ActionMenu
-          label={t('import.template.csv')}
-          text={t('import.template.csv')}
-          glyph={DocumentText}
-          actions={tablesOfKind[kind].map(table => ({
-            label: format.name(importTables[table].titles),
-            onAction: () => get(`${table}.csv`),
-          }))}
-        />
+        <div className="-mx-2 flex flex-wrap">
+          {tablesOfKind[kind].map(table => (
+            <Button
+              key={table}
+              variant="text"
+              onPress={() => get(`${table}.csv`)}>
+              {t('import.template.csv', {
+                table: format.name(importTables[table].titles),
+              })}
+            </Button>
+          ))}
+        </div>
       </div>
     </Card>
   );

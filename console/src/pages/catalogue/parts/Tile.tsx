@@ -3,7 +3,7 @@ import {Captioned} from '../../../components/Table/Captioned';
 
 export function Tiles({children}: PropsWithChildren) {
   return (
-    <ul className="grid grid-cols-[repeat(auto-fill,minmax(min(18rem,100%),1fr))] gap-4">
+    <ul className="grid grid-cols-[repeat(auto-fill,minmax(min(16.5rem,100%),1fr))] gap-4">
       {children}
     </ul>
   );

@@ -43,17 +43,18 @@ export function BandsEditor({form: {control}}: {form: PlanForm}) {
       title={t('catalogue.bands.title')}
       hint={t('catalogue.bands.hint')}>
       {fields.map(({id}, index) => {
-        const age = {
+        // On a wide screen, the first row's labels head the columns.
+        const cell = {
           control,
-          hideLabel: index > 0,
-          inputMode: 'numeric',
-        } as const;
+          className: clsx(index > 0 && 'sm:[&>label]:sr-only'),
+        };
+        const age = {...cell, inputMode: 'numeric'} as const;
         return (
           <div
             key={id}
             role="group"
             aria-label={t('catalogue.bands.band', {place: index + 1})}
-            className="grid grid-cols-[1fr_1fr_2fr_auto] items-start gap-x-2 sm:grid-cols-[1fr_1fr_1fr_auto] sm:gap-x-3">
+            className="grid grid-cols-2 items-start gap-x-3 sm:grid-cols-[1fr_1fr_1fr_auto] max-sm:mb-3 max-sm:border-b max-sm:border-hairline">
             <NumberField
               {...age}
               name={`priceBands.${index}.minAge`}
@@ -65,8 +66,7 @@ export function BandsEditor({form: {control}}: {form: PlanForm}) {
               label={t('catalogue.bands.maxAge')}
             />
             <AmountField
-              control={control}
-              hideLabel={index > 0}
+              {...cell}
               name={`priceBands.${index}.price`}
               label={t('catalogue.bands.price')}
             />
@@ -75,7 +75,10 @@ export function BandsEditor({form: {control}}: {form: PlanForm}) {
               label={t('catalogue.bands.remove')}
               isDisabled={fields.length === 1}
               onPress={() => remove(index)}
-              className={clsx('-mx-1', index > 0 ? 'mt-0.5' : 'mt-[1.625rem]')}
+              className={clsx(
+                'mt-[1.625rem] sm:-mx-1',
+                index > 0 && 'sm:mt-0.5',
+              )}
             />
           </div>
         );

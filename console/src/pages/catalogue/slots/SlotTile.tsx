@@ -29,7 +29,7 @@ export function SlotTile({
       onPress={onPress}
       className={clsx(
         'pressable flex flex-col gap-1.5 rounded-2xl border border-hairline px-2.5 py-3 text-start data-[hovered]:border-outline',
-        isLive(slot) && 'bg-raised',
+        isLive(slot) && 'bg-sheet',
       )}>
       <span className="sr-only">{words.day(slot.weekday)}</span>
       <span
