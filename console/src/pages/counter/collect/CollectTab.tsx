@@ -1,0 +1,60 @@
+import {ScanBarcode} from 'iconsax-reactjs';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../../components/Card/Card';
+import {Form} from '../../../components/Form/Form';
+import {SubmitButton} from '../../../components/Form/SubmitButton';
+import {EmptyState} from '../../../components/State/EmptyState';
+import {Skeleton} from '../../../components/State/Skeleton';
+import {CodeField} from './CodeField';
+import {LookupFailure} from './LookupFailure';
+import {OrderContents} from './OrderContents';
+import {Settlement} from './Settlement';
+import {useCollection} from './useCollection';
+
+export function CollectTab() {
+  const {t} = useTranslation();
+  const collection = useCollection();
+  const {form, lookup, open} = collection;
+  return (
+    <>
+      <Card className="!pb-2">
+        <Form
+          form={form}
+          onSubmit={({paymentCode}) => open(paymentCode)}
+          className="flex flex-wrap items-start gap-x-3">
+          <CodeField />
+          <SubmitButton
+            variant="secondary"
+            className="mb-3 min-h-12 max-sm:grow sm:mt-6">
+            {t('counter.collect.find')}
+          </SubmitButton>
+        </Form>
+      </Card>
+      {lookup.isIdle && (
+        <Card>
+          <EmptyState
+            glyph={ScanBarcode}
+            title={t('counter.collect.ready')}
+            message={t('counter.collect.readyHint')}
+          />
+        </Card>
+      )}
+      {lookup.isPending && <Skeleton height={280} count={1} />}
+      {lookup.isError && (
+        <LookupFailure
+          error={lookup.error}
+          code={lookup.variables}
+          onRetry={() => open(lookup.variables)}
+        />
+      )}
+      {lookup.isSuccess && (
+        <div
+          key={lookup.submittedAt}
+          className="grid items-start gap-4 md:grid-cols-2">
+          <OrderContents order={lookup.data} code={lookup.variables} />
+          <Settlement order={lookup.data} collection={collection} />
+        </div>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+@media print {
+  body:has(> .slip) > :not(.slip) {
+    display: none !important;
+  }
+}
