@@ -1,0 +1,72 @@
+import type {MemberMatch} from '@douz/domain/contracts/members';
+import {ageOn} from '@douz/domain/rules/calendar';
+import {useTranslation} from 'react-i18next';
+import {Avatar} from '../../../components/Avatar/Avatar';
+import {Captioned} from '../../../components/Table/Captioned';
+import {DataTable} from '../../../components/Table/DataTable';
+import {useFormat} from '../../../i18n/useFormat';
+import {useToday} from '../../../utils/hooks/clock';
+import {useWorkplace} from '../../../utils/hooks/workplaces';
+import {StandingBadge} from '../StandingBadge';
+
+interface Props {
+  members: readonly MemberMatch[];
+  onOpen: (id: string) => unknown;
+}
+
+export function MatchTable({members, onOpen}: Props) {
+  const {t} = useTranslation();
+  const {name, date, phone, list} = useFormat();
+  const today = useToday();
+  const isNetwork = !useWorkplace();
+  return (
+    <DataTable
+      label={t('frame.sections.members')}
+      rows={members}
+      rowKey={({id}) => id}
+      onRowAction={({id}) => onOpen(id)}
+      columns={[
+        {
+          header: t('members.member'),
+          cell: ({fullName, photoUrl, birthDate}) => (
+            <span className="flex items-center gap-3">
+              <Avatar name={fullName} photoUrl={photoUrl} />
+              <Captioned
+                title={fullName}
+                caption={list([
+                  t('members.age', {count: ageOn(birthDate, today)}),
+                  date(birthDate),
+                ])}
+              />
+            </span>
+          ),
+        },
+        {
+          header: t('fields.phone'),
+          cell({holder, onSite}) {
+            const number = holder?.phone ?? onSite?.phone;
+            return number ? (
+              <Captioned title={phone(number)} caption={holder?.fullName} />
+            ) : (
+              '–'
+            );
+          },
+        },
+        {
+          header: t('members.subscription'),
+          cell: ({subscription: {activity, facility, reference}}) => (
+            <Captioned
+              title={name(activity.names)}
+              caption={isNetwork ? name(facility.names) : reference}
+            />
+          ),
+        },
+        {
+          header: t('members.status'),
+          end: true,
+          cell: ({subscription}) => <StandingBadge {...subscription} />,
+        },
+      ]}
+    />
+  );
+}
