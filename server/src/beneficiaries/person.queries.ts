@@ -4,7 +4,7 @@ import type {Instant} from '@douz/domain/rules/time';
 import {foldText} from '@douz/domain/text/search';
 import {and, eq, ne, sql, type SQL} from 'drizzle-orm';
 import {lockAccount} from '../accounts/lock-account';
-import type {Queryable, Transaction} from '../database/database';
+import type {Transaction} from '../database/database';
 import {prepared} from '../database/prepared';
 import {onlyRow} from '../database/rows';
 import {beneficiaries, photos} from './beneficiaries.tables';

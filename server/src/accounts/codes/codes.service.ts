@@ -16,6 +16,7 @@ import {channelsOf} from '../../notifications/sms-sender';
 import {keyedHash} from '../../secrets/keyed-hash';
 import {SETTINGS, type Settings} from '../../settings/settings';
 import {NetworkClock} from '../../time/network-clock';
+import {lockAccount} from '../lock-account';
 import {challenges, type ChallengeRow} from './challenges.tables';
 
 const per = 15 * MINUTE;
