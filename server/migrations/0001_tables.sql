@@ -232,7 +232,8 @@ CREATE TABLE "orders" (
 --> statement-breakpoint
 CREATE TABLE "cmi_attempts" (
 	"oid" text PRIMARY KEY NOT NULL,
-	"order_id" uuid NOT NULL
+	"order_id" uuid NOT NULL,
+	"ok_url" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "payments" (
@@ -356,11 +357,9 @@ ALTER TABLE "slots" ADD CONSTRAINT "slots_facility_id_facilities_id_fk" FOREIGN 
 ALTER TABLE "slots" ADD CONSTRAINT "slots_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_subscription_id_subscriptions_id_fk" FOREIGN KEY ("subscription_id") REFERENCES "public"."subscriptions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "invoices" ADD CONSTRAINT "invoices_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "orders" ADD CONSTRAINT "orders_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_promotion_id_promotions_id_fk" FOREIGN KEY ("promotion_id") REFERENCES "public"."promotions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cmi_attempts" ADD CONSTRAINT "cmi_attempts_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -397,7 +396,7 @@ CREATE INDEX "plans_facility" ON "plans" USING btree ("facility_id");--> stateme
 CREATE INDEX "slots_facility" ON "slots" USING btree ("facility_id");--> statement-breakpoint
 CREATE INDEX "invoices_order" ON "invoices" USING btree ("order_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_one_each" ON "invoices" USING btree ("order_id","kind") WHERE kind <> 'credit_note';--> statement-breakpoint
-CREATE UNIQUE INDEX "invoices_one_refund" ON "invoices" USING btree ("subscription_id") WHERE subscription_id is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_one_refund" ON "invoices" USING btree ("subscription_id",(staff_id is null)) WHERE subscription_id is not null;--> statement-breakpoint
 CREATE INDEX "invoices_takings" ON "invoices" USING btree ("issued_on","facility_id","tender","kind","staff_id","amount") WHERE kind <> 'invoice';--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_account_key" ON "orders" USING btree ("account_id","idempotency_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_staff_key" ON "orders" USING btree ("staff_id","idempotency_key") WHERE staff_id is not null;--> statement-breakpoint
@@ -406,10 +405,11 @@ CREATE UNIQUE INDEX "orders_page_key" ON "orders" USING btree ("page_key") WHERE
 CREATE INDEX "orders_unpaid" ON "orders" USING btree ("expires_at") WHERE status in ('created', 'pending');--> statement-breakpoint
 CREATE INDEX "orders_promotion" ON "orders" USING btree ("promotion_id") WHERE promotion_id is not null;--> statement-breakpoint
 CREATE INDEX "orders_plan" ON "orders" USING btree ("plan_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "payments_once" ON "payments" USING btree ("order_id","tender","external_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_once" ON "payments" USING btree ("order_id","tender","external_id","amount");--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_one_applied" ON "payments" USING btree ("order_id") WHERE state = 'applied';--> statement-breakpoint
 CREATE INDEX "payments_unapplied" ON "payments" USING btree ("received_at") WHERE state <> 'applied';--> statement-breakpoint
 CREATE INDEX "audit_entries_at" ON "audit_entries" USING btree ("at");--> statement-breakpoint
+CREATE INDEX "audit_entries_action" ON "audit_entries" USING btree ("action");--> statement-breakpoint
 CREATE INDEX "audit_entries_facility" ON "audit_entries" USING btree ("facility_id","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_staff" ON "audit_entries" USING btree ("staff_id","id");--> statement-breakpoint
 CREATE INDEX "staff_sessions_staff" ON "staff_sessions" USING btree ("staff_id");--> statement-breakpoint
@@ -422,4 +422,5 @@ CREATE INDEX "subscriptions_chain" ON "subscriptions" USING btree ("chain_id");-
 CREATE INDEX "subscriptions_plan" ON "subscriptions" USING btree ("plan_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_facility" ON "subscriptions" USING btree ("facility_id","end_date");--> statement-breakpoint
 CREATE INDEX "subscriptions_ending" ON "subscriptions" USING btree ("end_date") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "subscriptions_unseated" ON "subscriptions" USING gin ("slot_ids") WITH (fastupdate=false) WHERE status = 'cancelled' or beneficiary_id is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "subscriptions_one_successor" ON "subscriptions" USING btree ("renewed_from_id") WHERE renewed_from_id is not null and status <> 'cancelled';
