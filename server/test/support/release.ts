@@ -5,7 +5,6 @@ import {cp, mkdir, mkdtemp, rm} from 'node:fs/promises';
 import {join} from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {freePort, LOOPBACK} from '@douz/dev/server/loopback';
-import {vi} from 'vitest';
 
 const ROOT = join(import.meta.dirname, '../../..');
 const VITE = join(ROOT, 'node_modules/vite/bin/vite.js');
@@ -62,14 +61,13 @@ export async function buildRelease(workspaces = ['server']) {
       ...env,
       PORT,
     });
-    const isListening = () => server.output().includes('Douz is listening');
-    await vi.waitUntil(
-      () => isListening() || server.child.exitCode !== null,
-      55_000,
-    );
-    if (!isListening()) {
-      throw new Error(server.output());
-    }
+    await new Promise((resolve, reject) => {
+      server.child.stdout.on(
+        'data',
+        () => server.output().includes('Douz is listening') && resolve(url),
+      );
+      server.ended.then(({output}) => reject(new Error(output)), reject);
+    });
     return {...server, url, port: PORT};
   }
 
@@ -79,5 +77,5 @@ export async function buildRelease(workspaces = ['server']) {
     await rm(folder, {recursive: true});
   }
 
-  return {dist, run, startServer, remove};
+  return {folder, dist, run, startServer, remove};
 }
