@@ -4,7 +4,7 @@ import {
   type FlashListRef,
 } from '@shopify/flash-list';
 import type {Ref} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Screen} from './Screen';
 import {useScrolling, type ScrollingFrameProps} from './useScrolling';
 
@@ -48,8 +48,14 @@ export function ListScreen<Item>({
         maintainVisibleContentPosition={UNANCHORED}
         keyboardDismissMode="on-drag"
         {...scrolling}
+        contentContainerStyle={[
+          scrolling.contentContainerStyle,
+          !list.data?.length && styles.empty,
+        ]}
         {...list}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({empty: {flexGrow: 1}});

@@ -25,7 +25,7 @@ export function InvoiceScreen({route}: ScreenProps<'Invoice'>) {
         skeleton={<Skeleton height={220} count={2} />}>
         {() => (
           <EmptyState
-            art={<EmptyArt name="search" />}
+            art={<EmptyArt name="invoices" />}
             title={t('invoices.missing.title')}
             message={t('invoices.missing.message')}
           />

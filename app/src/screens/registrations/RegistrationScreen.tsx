@@ -48,7 +48,7 @@ export function RegistrationScreen({
             </>
           ) : (
             <EmptyState
-              art={<EmptyArt name="search" />}
+              art={<EmptyArt name="week" />}
               title={t('registrations.missing.title')}
               message={t('registrations.missing.message')}
             />
