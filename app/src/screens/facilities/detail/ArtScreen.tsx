@@ -44,7 +44,7 @@ export function ArtScreen({icon, title, children, ...frame}: Props) {
         {...scrolling}
         scrollEventThrottle={32}
         onScroll={({nativeEvent}) =>
-          setCovered(nativeEvent.contentOffset.y >= panelTop)
+          setCovered(nativeEvent.contentOffset.y > panelTop)
         }>
         {hasArt && (
           <View className="-mx-5" style={{marginTop: -top - HIDDEN_OF_ART}}>
