@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {Refusal} from '@douz/domain/failures/refusal';
 import {Body, Controller, Param, Post} from '@nestjs/common';
-import {ApiConsumes} from '@nestjs/swagger';
+import {ApiBody, ApiConsumes} from '@nestjs/swagger';
 import {ForAnyone} from '../http/access-rules';
 import {AnswersWith} from '../http/answers';
 import {ScansService} from './scans.service';
@@ -19,6 +19,9 @@ export class VguangController {
 
   @Post(':key')
   @ApiConsumes('text/html')
+  @ApiBody({
+    schema: {type: 'string', example: 'vgdecoderesult=TOKEN&&devicenumber=1'},
+  })
   @AnswersWith('Judge a card scanned by a Vguang reader', 'text/plain')
   async scan(@Param('key') gateKey: string, @Body() body: unknown) {
     const token =

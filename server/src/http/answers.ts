@@ -13,11 +13,11 @@ export function Answers(summary: string, standardSchema?: z.ZodType) {
 }
 
 /** The same for an answer that is not JSON. */
-export function AnswersWith(summary: string, contentType: string) {
+export function AnswersWith(summary: string, ...contentTypes: string[]) {
   return applyDecorators(
     HttpCode(200),
     ApiOperation({summary}),
-    ApiProduces(contentType),
+    ApiProduces(...contentTypes),
     ApiResponse({status: 200, schema: {type: 'string'}}),
   );
 }

@@ -3,6 +3,10 @@ import type {Language} from '@douz/domain/contracts/values';
 import {StreamableFile} from '@nestjs/common';
 import {stringify} from 'csv-stringify';
 
+export const CSV = 'text/csv';
+export const XLSX =
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
 // A spreadsheet set to the other separator would start a new cell here.
 const INNER_FORMULA = /([,;\t\r\n][ "]*)([=+\-@])/g;
 
@@ -28,7 +32,7 @@ export function csvFile(
   return new StreamableFile(
     pipeline(Readable.from(rows), writer, () => {}),
     {
-      type: 'text/csv; charset=utf-8',
+      type: `${CSV}; charset=utf-8`,
       disposition: attached(name),
     },
   );
@@ -36,7 +40,7 @@ export function csvFile(
 
 export function xlsxFile(name: string, workbook: Buffer): StreamableFile {
   return new StreamableFile(workbook, {
-    type: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    type: XLSX,
     disposition: attached(name),
   });
 }

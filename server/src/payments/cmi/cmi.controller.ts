@@ -13,7 +13,7 @@ import {
   Redirect,
   Req,
 } from '@nestjs/common';
-import {ApiConsumes, ApiOperation} from '@nestjs/swagger';
+import {ApiBody, ApiConsumes, ApiOperation} from '@nestjs/swagger';
 import type {FastifyRequest} from 'fastify';
 import * as z from 'zod';
 import {ForAnyone} from '../../http/access-rules';
@@ -28,6 +28,13 @@ const returnSchema = z.object({
 });
 type Return = z.infer<typeof returnSchema>;
 
+const SignedForm = (required: boolean) =>
+  ApiBody({
+    required,
+    description: "The request's fields and the outcome, signed in `HASH`.",
+    schema: {type: 'object', additionalProperties: {type: 'string'}},
+  });
+
 @Controller('pay/cmi')
 @ForAnyone()
 @ApiConsumes('application/x-www-form-urlencoded')
@@ -38,6 +45,7 @@ export class CmiController {
   ) {}
 
   @Post('callback')
+  @SignedForm(true)
   @AnswersWith("Take CMI's notice of a payment attempt", 'text/plain')
   callBack(@Body() form: unknown, @Req() request: FastifyRequest) {
     // The protocol has its own word for a fault on our side.
@@ -48,6 +56,7 @@ export class CmiController {
   }
 
   @Post('return/:key/:outcome')
+  @SignedForm(false)
   @Redirect('', HttpStatus.SEE_OTHER)
   @ApiOperation({summary: "Receive the payer from CMI's page"})
   async comeBack(

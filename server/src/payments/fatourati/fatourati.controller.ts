@@ -1,6 +1,7 @@
 import {Refusal} from '@douz/domain/failures/refusal';
 import {toIso} from '@douz/domain/rules/time';
 import {Body, Controller, Get, Headers, Post, Query} from '@nestjs/common';
+import {ApiHeader} from '@nestjs/swagger';
 import * as z from 'zod';
 import {ForAnyone} from '../../http/access-rules';
 import {Answers} from '../../http/answers';
@@ -26,6 +27,7 @@ export class FatouratiController {
   ) {}
 
   @Post('payment')
+  @ApiHeader({name: SIGNATURE_HEADER, required: true})
   @Answers(
     "Take Fatourati's notice of a payment",
     z.object({receiptNumber: z.string()}),
@@ -42,6 +44,7 @@ export class FatouratiController {
   }
 
   @Post('cancellation')
+  @ApiHeader({name: SIGNATURE_HEADER, required: true})
   @Answers("Take Fatourati's notice of a cancellation", z.object({}))
   async cancel(
     @Body({schema: cancellationSchema}) notice: Cancellation,

@@ -16,6 +16,7 @@ import {AnswersWith} from '../../../http/answers';
 import {AskedLanguage, CallingStaff} from '../../../http/caller';
 import {NetworkClock} from '../../../time/network-clock';
 import {scoped} from '../../scope';
+import {CSV, XLSX} from '../../spreadsheet-files';
 import type {StaffCaller} from '../../staff-caller';
 import {fillReport} from '../fill.queries';
 import {takingsReport} from '../takings.queries';
@@ -40,7 +41,7 @@ export class ExportsController {
   ) {}
 
   @Get('takings/export')
-  @AnswersWith('Export takings as CSV or xlsx', 'text/csv')
+  @AnswersWith('Export takings as CSV or xlsx', CSV, XLSX)
   async takings(
     @CallingStaff() caller: StaffCaller,
     @Query({schema: reportQuerySchema}) query: ReportQuery,
@@ -57,7 +58,7 @@ export class ExportsController {
   }
 
   @Get('visits/export')
-  @AnswersWith('Export visits by hour as CSV or xlsx', 'text/csv')
+  @AnswersWith('Export visits by hour as CSV or xlsx', CSV, XLSX)
   async visits(
     @CallingStaff() caller: StaffCaller,
     @Query({schema: reportQuerySchema}) query: ReportQuery,
@@ -73,7 +74,7 @@ export class ExportsController {
   }
 
   @Get('fill/export')
-  @AnswersWith('Export slot fill as CSV or xlsx', 'text/csv')
+  @AnswersWith('Export slot fill as CSV or xlsx', CSV, XLSX)
   async fill(
     @CallingStaff() caller: StaffCaller,
     @Query({schema: scopeSchema}) asked: Scope,
