@@ -11,6 +11,13 @@ export interface Call {
   expects?: string;
 }
 
+export function formOf(fields: Record<string, string>) {
+  return {
+    headers: {'content-type': 'application/x-www-form-urlencoded'},
+    body: String(new URLSearchParams(fields)),
+  };
+}
+
 const pools = new Map<string, Pool>();
 
 /** Gives the answer, whatever its status. */

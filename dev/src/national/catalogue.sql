@@ -7,7 +7,7 @@ create function fingerprint_of(secret text) returns text
 language sql immutable return translate(encode(sha256(secret::bytea), 'base64'), '+/=', '-_');
 
 create function name_of(person bigint) returns text language sql immutable return
-  case when person / 4 % 4 = 0 then
+  case when hashint8(person / 4) / 16 % 4 = 0 then
     split_part('محمد يوسف سعيد كريم حمزه مريم سلمي هدي نور ليلي', ' ', (abs(hashint8(person)) % 10 + 1)::int) || ' ' ||
     split_part('العلوي بناني التازي الفاسي الشرقاوي الوزاني العمراني الناصري', ' ', (abs(hashint8(person / 4)) % 8 + 1)::int)
   else
@@ -16,7 +16,7 @@ create function name_of(person bigint) returns text language sql immutable retur
   end;
 
 create view numbered_facilities as
-select f from bench_terms, generate_series(0, facilities - 1) f;
+select f from seed_terms, generate_series(0, facilities - 1) f;
 
 insert into activities
 select id_of('activity', a - 1), jsonb_build_object('fr', initcap(icon)), icon
@@ -43,7 +43,7 @@ select id_of('slot', (f * 4 + a) * 25 + k), id_of('facility', f), id_of('activit
   case when k = 24 then '00:00' else 10 + k / 6 * 2 || ':00' end,
   case when k = 24 then '24:00' else 11 + k / 6 * 2 || ':00' end,
   case when k = 24 then 1000 else 30 end
-from bench_terms, numbered_facilities, generate_series(0, 3) a, generate_series(0, 24) k;
+from seed_terms, numbered_facilities, generate_series(0, 3) a, generate_series(0, 24) k;
 
 insert into plan_slots
 select plans.id, slots.id from plans join slots using (facility_id, activity_id);
@@ -51,17 +51,17 @@ select plans.id, slots.id from plans join slots using (facility_id, activity_id)
 insert into promotions (titles, percent_off, code, facility_ids, valid_from, valid_to)
 select jsonb_build_object('fr', 'Offre ' || p), 5 + p, 'CODE' || p,
   array(select id_of('facility', f) from numbered_facilities where f % 10 = p), today - 30, today + 30
-from bench_terms, generate_series(0, 9) p;
+from seed_terms, generate_series(0, 9) p;
 
 -- pgbench cannot hash a key, so its gates have their facility's number as fingerprint.
 insert into gates (facility_id, name, fingerprint, created_at)
 select id_of('facility', f), 'Entrée', unnest(array[fingerprint_of('gate_' || f), f::text]), today
-from bench_terms, numbered_facilities;
+from seed_terms, numbered_facilities;
 
 insert into staff (id, full_name, email, role, facility_id, password_hash, created_at)
 select id_of(role::text, f), name_of(f), role::text || f || '@douz.example', role,
   case when role <> 'admin' then id_of('facility', f) end, password_hash, today
-from bench_terms, numbered_facilities, unnest(enum_range(null::staff_role)) role
+from seed_terms, numbered_facilities, unnest(enum_range(null::staff_role)) role
 where role <> 'admin' or f = 0;
 
 insert into staff_sessions (fingerprint, staff_id, last_used_at)

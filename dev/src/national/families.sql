@@ -4,7 +4,7 @@ create temporary view sales as
 select m, period, f, f * 4 + place % 4 as class, place / 4 % 24 as k, today,
   case period when 'past' then start - 30 else start end as start_date,
   case period when 'past' then start - 1 else start + 29 end as end_date
-from bench_terms, batch, unnest(array['past', 'present']) period,
+from seed_terms, batch, unnest(array['past', 'present']) period,
   lateral (select m % facilities as f, m / facilities as place) here,
   lateral (select today - 5 - place % 21 as start) since;
 
@@ -17,16 +17,16 @@ from sales, generate_series(0, 3) j;
 insert into accounts (id, full_name, email, phone, birth_date, password_hash, language, created_at)
 select id_of('account', m), name_of(m * 4), 'family' || m || '@douz.example', '+2126' || 10000000 + m,
   date '1980-01-01' + m % 5000, password_hash, 'fr', today - 60
-from bench_terms, batch;
+from seed_terms, batch;
 
 insert into member_sessions (fingerprint, account_id, last_used_at)
-select fingerprint_of('member_' || m), id_of('account', m), today - 1 from bench_terms, batch;
+select fingerprint_of('member_' || m), id_of('account', m), today - 1 from seed_terms, batch;
 
 insert into beneficiaries (id, account_id, full_name, search_name, birth_date, relation, created_at)
 select id_of('person', m * 4 + j), id_of('account', m), name_of(m * 4 + j), lower(name_of(m * 4 + j)),
   case j when 0 then date '1980-01-01' + m % 5000 else today - 1000 * j - 1000 - m % 999 end,
   (case j when 0 then 'self' else 'child' end)::relation, today - 60
-from bench_terms, batch, generate_series(0, 3) j;
+from seed_terms, batch, generate_series(0, 3) j;
 
 insert into orders (id, account_id, idempotency_key, request_fingerprint, facility_id, plan_id,
   subtotal, total, method, status, language, created_at, expires_at)
@@ -50,10 +50,11 @@ select id_of(period, person), reference, id_of('account', m), id_of('person', pe
 from lines;
 
 insert into invoices (id, number, kind, order_id, facility_id, staff_id, tender, amount, issued_at, issued_on, content)
-select id_of(period || ' ' || kind, m), concat_ws('-', kind, period, m), kind::invoice_kind,
+select id_of(period || ' ' || kind, m),
+  concat_ws('-', letter, extract(year from today), to_char(m * 2 + 1 + (period = 'present')::int, 'FM9999000000')), kind::invoice_kind,
   id_of(period || ' order', m), id_of('facility', f), id_of('cashier', f), 'cash', 50000, start_date, start_date, content
-from unnest(array['invoice', 'receipt']) kind, (
-  select m, period, f, start_date, jsonb_build_object(
+from (values ('invoice', 'F'), ('receipt', 'R')) kinds(kind, letter), (
+  select m, period, f, today, start_date, jsonb_build_object(
     'language', 'fr', 'buyerName', name_of(m * 4), 'vatPercent', 20, 'promotion', null, 'processorRef', null,
     'seller', '{"name": "Réseau", "address": "Rabat", "email": "contact@douz.example", "ice": "001234567000089", "taxId": "1", "professionalTax": "2"}'::jsonb,
     'facilityNames', jsonb_build_object('fr', 'Complexe sportif ' || f),
@@ -62,7 +63,7 @@ from unnest(array['invoice', 'receipt']) kind, (
       'subscriptionId', id_of(period, person), 'reference', reference, 'fullName', name_of(person),
       'startDate', start_date, 'endDate', end_date, 'listPrice', price, 'price', price))
   ) as content
-  from lines group by m, period, f, start_date
+  from lines group by m, period, f, today, start_date
 ) contents;
 
 -- Five visits a subscription, spread over its days before today.

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {cmiNotice, openHostedPage} from '@douz/dev/processors/cmi-notices';
-import type {Order, PaymentMethod} from '@douz/domain/contracts/orders';
-import {send, type Call} from './calls';
+import type {NewOrder, Order} from '@douz/domain/contracts/orders';
+import {formOf, send, type Call} from './calls';
 import type {Deployment} from './deployment';
 import {idOf, type Family} from './numbering';
 
@@ -46,9 +46,9 @@ export async function openClass(
 
 /** An order for the holder. */
 export function orderOf(
-  family: Family,
+  family: Pick<Family, 'token' | 'holderId'>,
   offered: NewClass,
-  way: {method: PaymentMethod} = {method: 'card'},
+  way: Pick<NewOrder, 'method' | 'processor'> = {method: 'card'},
 ): Call {
   return {
     method: 'POST',
@@ -77,8 +77,7 @@ export async function approvalOf({hostedPageUrl}: Order): Promise<Call> {
   return {
     method: 'POST',
     path: '/pay/cmi/callback',
-    headers: {'content-type': 'application/x-www-form-urlencoded'},
-    body: String(new URLSearchParams(notice)),
+    ...formOf(notice),
     expects: 'ACTION=POSTAUTH',
   };
 }

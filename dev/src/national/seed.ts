@@ -18,10 +18,10 @@ export async function seedNetwork(
 ): Promise<void> {
   await migrateDatabase(databaseUrl);
   await pool.query(
-    'create table bench_terms as select $1::int as facilities, $2::date as today, $3::text as password_hash',
+    'create table seed_terms as select $1::int as facilities, $2::date as today, $3::text as password_hash',
     [facilities, today, await hashPassword(PASSWORD)],
   );
-  await pool.query('analyze bench_terms');
+  await pool.query('analyze seed_terms');
   await pool.query(await script('catalogue'));
 
   const families = await script('families');
@@ -33,6 +33,9 @@ export async function seedNetwork(
         create temporary table batch as select generate_series(${lane}, ${last}, ${lanes}) as m;
         ${families} drop table batch cascade`),
     ),
+  );
+  await pool.query(
+    'insert into invoice_counters select left(number, 6), count(*) from invoices group by 1',
   );
   await pool.query('vacuum analyze');
 }
