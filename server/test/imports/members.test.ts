@@ -118,6 +118,15 @@ test('a downloaded reference links in the app and opens the gate', async () => {
   });
 });
 
+test('seats are counted across the portions of a long list', async () => {
+  const office = await stockedOffice(world);
+  await world.query('update slots set capacity = 5001');
+  const rows = Array.from({length: 5002}, (_, n) => onSaturday(`Ali ${n}`));
+  expect(problemsOf(await office.members(fileOf(...rows), 'preview'))).toEqual([
+    '5003 Créneaux slot_full',
+  ]);
+});
+
 test('a reference that is taken is drawn again', async () => {
   const office = await stockedOffice(world);
   for (const name of ['Ali', 'Sara']) {

@@ -1,7 +1,6 @@
 // The process of one import. Its memory goes back to the system when it ends,
 // and a file that exhausts it cannot take the server down.
 import {once} from 'node:events';
-import {constants, setPriority} from 'node:os';
 import {Client} from 'pg';
 import {databaseOn} from '../../database/database';
 import {summaryOf} from '../../monitoring/log';
@@ -20,8 +19,6 @@ async function work({databaseUrl, job}: WorkerOrders): Promise<void> {
   await client.end();
 }
 
-// Gates come first when the machine is busy.
-setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
 process.once('disconnect', () => process.exit(1));
 
 const [orders] = await once(process, 'message');

@@ -1,38 +1,19 @@
 import {eq} from 'drizzle-orm';
 import {readActivities} from '../../catalogue/activities/activities.queries';
-import {
-  readBareFacilities,
-  readManagedFacility,
-} from '../../catalogue/managed-facilities';
+import {readBareFacilities} from '../../catalogue/managed-facilities';
 import {batchesOf} from '../batches';
 import {Directory} from '../directory';
-import type {Place, Row} from '../findings';
-import {groupsOf} from '../groups';
+import type {Place} from '../findings';
 import type {Importer} from '../import-context';
 import {imports} from '../imports.tables';
 import {readRows} from '../read-rows';
 import {enrolmentOf} from './enrolment';
-import {memberReader, type MemberValues} from './reader';
+import {portionsOf} from './portions';
+import {memberReader} from './reader';
 import {readRecords} from './records';
 import {Roll} from './roll';
 import {confirmSeats, saveAdmissions} from './save-admissions';
 
-/** A facility that cannot be found is reported once, on the first row that spells it so. */
-function rowsByFacility(rows: Row<MemberValues>[], directory: Directory) {
-  const byId = new Map<string, Row<MemberValues>[]>();
-  for (const alike of groupsOf(
-    rows,
-    ({values}) => `${values.facility}|${values.city}`,
-  )) {
-    const id = directory.facilityOf(alike[0])?.id;
-    if (id) {
-      byId.set(id, byId.get(id)?.concat(alike) ?? alike);
-    }
-  }
-  return byId;
-}
-
-/** Takes one facility at a time, so that a country's catalogue is never held whole. */
 export const importMembers: Importer = (tables, findings) => {
   const rows = readRows(tables, memberReader, findings);
 
@@ -57,13 +38,16 @@ export const importMembers: Importer = (tables, findings) => {
       onProgress((tally.added + tally.unchanged) / rows.length);
     }
 
-    for (const [id, ownRows] of rowsByFacility(rows, directory)) {
-      const facility = await readManagedFacility(tx, moment, id);
-      const enrolments = ownRows.flatMap(
+    for await (const {facility, portion} of portionsOf(
+      rows,
+      directory,
+      context,
+    )) {
+      const enrolments = portion.flatMap(
         row => enrolmentOf(row, facility, directory, context) ?? [],
       );
       const roll = new Roll(context, totals);
-      roll.add(enrolments, await readRecords(tx, id, enrolments));
+      roll.add(enrolments, await readRecords(tx, facility.id, enrolments));
       count('unchanged', enrolments.length - roll.admissions.length);
       for (const batch of batchesOf(roll.admissions)) {
         if (maySave()) {

@@ -17,7 +17,7 @@ export interface Admission {
   renews: Pick<MemberRecord, 'id' | 'chainId'> | undefined;
 }
 
-/** What the rolls of a file's facilities add up to. */
+/** What the rolls of one file add up to. */
 export interface RollTotals {
   /** The subscription of each row, new or not. */
   subscriptionIds: Set<string>;
@@ -47,7 +47,7 @@ function clashesWith(
     .some(other => slots.some(slot => slotsOverlap(slot, other)));
 }
 
-/** Decides, for one facility, who is new, who is already there and who cannot come in. */
+/** Decides, for some rows of one facility, who is new, who is already there and who cannot come in. */
 export class Roll {
   readonly admissions: Admission[] = [];
 
