@@ -47,6 +47,8 @@ export const onSiteRegistrationSchema = onSiteTermsSchema.extend({
   fullName: fullNameSchema,
   birthDate: calendarDateSchema,
   phone: phoneSchema.nullish(),
+  /** A member with this name and birth date, whose app then gets the card at once. */
+  memberId: idSchema.optional(),
 });
 export type OnSiteRegistration = z.infer<typeof onSiteRegistrationSchema>;
 

@@ -6,7 +6,7 @@ import {chooseFacility} from '../../store/preferences';
 /** What a member's page brings to the counter, so that it is not typed again. */
 interface Handover {
   paymentCode?: string;
-  person?: Identity & {phone?: string | null};
+  person?: Identity & {id: string; phone?: string | null};
   choice?: {planId: string; slotIds: string[]};
 }
 

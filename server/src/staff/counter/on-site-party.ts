@@ -1,72 +1,67 @@
-import {randomUUID} from 'node:crypto';
 import type {OnSiteRegistration} from '@douz/domain/contracts/counter';
 import {found} from '@douz/domain/failures/refusal';
-import {checkBorn} from '@douz/domain/rules/people';
-import {foldText} from '@douz/domain/text/search';
-import {and, eq, isNull, sql} from 'drizzle-orm';
-import {lockAccountIfAny} from '../../accounts/lock-account';
-import {beneficiaries} from '../../beneficiaries/beneficiaries.tables';
+import {
+  checkBorn,
+  isSamePerson,
+  type Identity,
+} from '@douz/domain/rules/people';
+import {eq} from 'drizzle-orm';
+import type {beneficiaries} from '../../beneficiaries/beneficiaries.tables';
 import {plans} from '../../catalogue/catalogue.tables';
 import type {Transaction} from '../../database/database';
-import {lockName} from '../../database/named-lock';
-import {expireLapsedOrders} from '../../orders/order-state';
 import {renewingParty, type Party} from '../../orders/party';
+import {priceParty} from '../../orders/pricing';
 import {subscriptionsWithIds} from '../../subscriptions/subscription.queries';
 import type {Moment} from '../../time/network-clock';
+import {memberFile} from '../members/subscriber.queries';
+import {scoped} from '../scope';
 import {checkWorksAt, type StaffCaller} from '../staff-caller';
+import {lockNamesake, lockPerson, newcomerOf} from './on-site-people';
 
 export interface OnSiteParty extends Party {
-  /** The record to store with the sale, for someone new. */
+  /** The record to store with the sale, for someone new to the counter. */
   newcomer?: typeof beneficiaries.$inferInsert;
+  /** The counter's record, when the sale goes to the family's. */
+  onSitePersonId?: string;
 }
 
-/**
- * Someone with the same name and birth date at this facility is the same person,
- * unless both gave a phone number and they differ.
- */
 export async function registeringParty(
   tx: Transaction,
   cashier: StaffCaller,
   request: OnSiteRegistration,
-  {now, today}: Moment,
+  moment: Moment,
 ): Promise<OnSiteParty> {
-  const {planId, slotIds, fullName, birthDate, phone} = request;
-  checkBorn(birthDate, today);
+  const {planId, slotIds, memberId} = request;
+  checkBorn(request.birthDate, moment.today);
   const [plan] = await tx.select().from(plans).where(eq(plans.id, planId));
   const {facilityId} = found(plan);
   checkWorksAt(cashier, facilityId);
 
-  const searchName = foldText(fullName);
-  await lockName(tx, `${facilityId} ${searchName} ${birthDate}`);
-  const namesakes = await tx
-    .select()
-    .from(beneficiaries)
-    .where(
-      and(
-        isNull(beneficiaries.accountId),
-        eq(beneficiaries.searchName, searchName),
-        eq(beneficiaries.birthDate, birthDate),
-        sql`exists(select from subscriptions
-          where on_site_person_id = beneficiaries.id and facility_id = ${facilityId})`,
-      ),
-    )
-    .for('no key update');
-  const known = namesakes.find(
-    person => !phone || !person.phone || person.phone === phone,
-  );
-  if (known) {
-    return {planId, people: [{...known, slotIds}]};
+  const partyOf = (person: Identity & {id: string}) => ({
+    planId,
+    people: [{...person, slotIds}],
+  });
+  const newcomer = newcomerOf(request, moment.now);
+  const member =
+    memberId && (await memberFile(tx, memberId, scoped(cashier, {})));
+  if (!member || !isSamePerson(member.person, request)) {
+    const known = await lockNamesake(tx, facilityId, newcomer);
+    return known ? partyOf(known) : {...partyOf(newcomer), newcomer};
   }
-  const newcomer = {
-    id: randomUUID(),
-    fullName,
-    searchName,
-    birthDate,
-    phone,
-    relation: 'other' as const,
-    createdAt: now,
-  };
-  return {planId, people: [{...newcomer, slotIds}], newcomer};
+
+  const party = partyOf(await lockPerson(tx, member.person, moment.now));
+  if (!member.onSite) {
+    return {...party, newcomer, onSitePersonId: newcomer.id};
+  }
+  // What the counter's record holds may not all be linked, and must not clash either.
+  const recorded = await lockPerson(tx, member.onSite, moment.now);
+  await priceParty(
+    tx,
+    partyOf({...member.person, id: recorded.id}),
+    request,
+    moment,
+  );
+  return {...party, onSitePersonId: recorded.id};
 }
 
 export async function renewingOnSite(
@@ -80,14 +75,10 @@ export async function renewingOnSite(
   const {facility, accountId, beneficiaryId} = found(unlocked);
   checkWorksAt(cashier, facility.id);
 
-  const account = await lockAccountIfAny(tx, accountId);
-  const people = await tx
-    .select()
-    .from(beneficiaries)
-    .where(eq(beneficiaries.id, beneficiaryId))
-    .for('no key update');
-  if (account) {
-    await expireLapsedOrders(tx, moment.now, account.id);
-  }
-  return renewingParty(await read(), people);
+  const person = await lockPerson(
+    tx,
+    {id: beneficiaryId, accountId},
+    moment.now,
+  );
+  return renewingParty(await read(), [person]);
 }

@@ -103,6 +103,12 @@ export class OnSiteSalesService {
         .from(subscriptions)
         .where(eq(subscriptions.orderId, order.id)),
     );
+    if (party.onSitePersonId) {
+      await tx
+        .update(subscriptions)
+        .set({onSitePersonId: party.onSitePersonId})
+        .where(eq(subscriptions.id, sold.id));
+    }
     await recordAudit(tx, {
       by: cashier,
       at: priced.moment.now,

@@ -23,6 +23,7 @@ export function useRegistrationForm(plans: readonly Plan[]) {
   const plan =
     plans.length === 1 ? plans[0] : plans.find(({id}) => id === choice?.planId);
   const form = useSchemaForm(formSchema, {
+    memberId: person?.id,
     fullName: person?.fullName ?? '',
     birthDate: person?.birthDate ?? '',
     phone: readablePhone(person?.phone ?? ''),

@@ -14,11 +14,10 @@ interface Props {
 export function RegisterAgainButton({member, like}: Props) {
   const {t} = useTranslation();
   const goToCounter = useGoToCounter();
-  const {onSite, fullName, birthDate, subscriptions} = member;
+  const {id, onSite, fullName, birthDate, subscriptions} = member;
   const facility = (like ?? subscriptions[0])?.facility;
   const handover = {
-    // Spelled as the counter has it, so that the server knows the person again.
-    person: onSite ?? {fullName, birthDate},
+    person: {id, fullName, birthDate, phone: onSite?.phone},
     choice: like && {planId: like.planId, slotIds: like.slotIds},
   };
   return (
