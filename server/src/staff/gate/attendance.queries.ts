@@ -26,7 +26,7 @@ export async function lastEntries(
     .where(
       and(
         sql`subscriptions.beneficiary_id = any(${sql.param(personIds)})`,
-        eq(visits.facilityId, facilityId),
+        eq(subscriptions.facilityId, facilityId),
         isNull(visits.reason),
         ne(visits.scanId, exceptScanId),
       ),

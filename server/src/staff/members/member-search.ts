@@ -23,12 +23,15 @@ function hasWord(word: string): SQL {
 function recordsByName({text, facilityId}: MemberSearch): SQL {
   // Letters and digits alone, so that nothing typed is a wildcard.
   const words = foldText(text).match(/[\p{L}\p{N}]+/gu);
-  // Lets the planner start from one facility's people when the name is common.
-  const atFacility = sql`id in (
-    select unnest(array[beneficiary_id, on_site_person_id]) from subscriptions where facility_id = ${facilityId}
-  )`;
-  const conditions = words?.map(hasWord) ?? [sql`false`];
-  return sql`select id from beneficiaries where ${and(...conditions, facilityId ? atFacility : undefined)}`;
+  const isNamed = words ? and(...words.map(hasWord)) : sql`false`;
+  if (!facilityId) {
+    return sql`select id from beneficiaries where ${isNamed}`;
+  }
+  // Goes through the facility's own people. A join would read every Mohamed of the country.
+  return sql`select id from (
+      select distinct unnest(array[beneficiary_id, on_site_person_id]) as id
+      from subscriptions where facility_id = ${facilityId}
+    ) here where (select ${isNamed} from beneficiaries where id = here.id)`;
 }
 
 function recordsMatching(search: MemberSearch): SQL {
