@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {tokenIn} from '../../utils/scanner/layouts';
 import {useScanner} from '../../utils/scanner/useScanner';
 import {PeoplePanel} from './people/PeoplePanel';
+import {RosterList} from './people/RosterList';
 import {Stage} from './stage/Stage';
 import {Switch} from './Switch';
 import {useCheckpoint} from './useCheckpoint';
@@ -75,11 +76,9 @@ export function Station({facilityId}: {facilityId: string}) {
           />
         </div>
       </div>
-      <PeoplePanel
-        key={searchesWiped}
-        facilityId={facilityId}
-        onChoose={choose}
-      />
+      <PeoplePanel key={searchesWiped} onChoose={choose}>
+        <RosterList facilityId={facilityId} onChoose={choose} />
+      </PeoplePanel>
     </div>
   );
 }

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useState, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card/Card';
 import {SearchBox} from '../../../components/Field/SearchBox';
@@ -6,13 +6,9 @@ import {QueryView} from '../../../components/State/QueryView';
 import {useEntrantSearch} from '../../../utils/hooks/gate';
 import {EntrantList} from './EntrantList';
 import type {Choosing} from './FaceRow';
-import {RosterList} from './RosterList';
 
-/** Today's roster, which gives way to the matches while something is typed. */
-export function PeoplePanel({
-  facilityId,
-  onChoose,
-}: Choosing & {facilityId: string}) {
+/** The matches while something is typed, else its children, which no keystroke redraws. */
+export function PeoplePanel({onChoose, children}: PropsWithChildren<Choosing>) {
   const {t} = useTranslation();
   const [text, setText] = useState('');
   const search = useEntrantSearch(text);
@@ -30,7 +26,7 @@ export function PeoplePanel({
             {matches => <EntrantList {...matches} onChoose={onChoose} />}
           </QueryView>
         ) : (
-          <RosterList facilityId={facilityId} onChoose={onChoose} />
+          children
         )}
       </div>
     </Card>
