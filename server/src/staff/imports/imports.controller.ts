@@ -15,6 +15,7 @@ import {Answers, AnswersWith} from '../../http/answers';
 import {BodyLimit} from '../../http/bodies';
 import {AskedLanguage, CallingStaff} from '../../http/caller';
 import {IdParam} from '../../http/input.pipe';
+import {CSV, XLSX} from '../spreadsheet-files';
 import type {StaffCaller} from '../staff-caller';
 import {templateFile} from './downloads/templates';
 import {ImportsService} from './imports.service';
@@ -50,7 +51,7 @@ export class ImportsController {
   }
 
   @Get('templates/:name')
-  @AnswersWith('Download an empty file to fill in', BYTES)
+  @AnswersWith('Download an empty file to fill in', CSV, XLSX)
   template(
     @Param('name', {schema: templateNameSchema}) name: TemplateName,
     @AskedLanguage() language: Language = 'fr',
@@ -65,7 +66,7 @@ export class ImportsController {
   }
 
   @Get(':id/references')
-  @AnswersWith('Download the references of imported members', 'text/csv')
+  @AnswersWith('Download the references of imported members', CSV)
   references(
     @CallingStaff() caller: StaffCaller,
     @IdParam() id: string,
