@@ -1,5 +1,6 @@
 import {expect, test} from 'vitest';
 import {writeDate, writeWeekday} from '../src/format/dates';
+import {formatsIn} from '../src/format/formats';
 import {inLanguage, preferredLanguage} from '../src/format/language';
 import {writeAmount} from '../src/format/numbers';
 
@@ -26,4 +27,13 @@ test('French stands in for a language that is missing', () => {
   expect(preferredLanguage(['es-ES', 'ar_MA', 'en'])).toBe('ar');
   expect(preferredLanguage(['es-ES'])).toBe('fr');
   expect(inLanguage({fr: 'Natation'}, 'en')).toBe('Natation');
+});
+
+test.each([
+  ['en', ['Adam'], 'Adam'],
+  ['en', ['Adam', 'Yasmine'], 'Adam and Yasmine'],
+  ['fr', ['Adam', 'Lina', 'Yasmine'], 'Adam, Lina et Yasmine'],
+  ['ar', ['آدم', 'لينا', 'ياسمين'], 'آدم ولينا وياسمين'],
+])('in %s, the names %j are "%s"', (language, names, written) => {
+  expect(formatsIn(language).names(names)).toBe(written);
 });

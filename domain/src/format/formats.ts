@@ -7,6 +7,17 @@ import {channelOf} from '../rules/sign-in';
 import type {Instant, Zone} from '../rules/time';
 import {readablePhone} from '../text/phone';
 
+const AND = {en: ' and ', fr: ' et ', ar: ' و'};
+
+/** `Adam, Lina and Yasmine`. Hermes has no `Intl.ListFormat`. */
+function writeNames(names: readonly string[], language: Language): string {
+  // Arabic repeats its "and" where the others put a comma.
+  const between = language === 'ar' ? AND.ar : ', ';
+  return [names.slice(0, -1).join(between), names.at(-1)]
+    .filter(Boolean)
+    .join(AND[language]);
+}
+
 /** Every format, bound to one language. */
 export function formatsIn(language: Language) {
   return {
@@ -27,6 +38,7 @@ export function formatsIn(language: Language) {
         language,
       ),
     ltr: (text: string) => leftToRight(text, language),
+    names: (names: readonly string[]) => writeNames(names, language),
     list: (items: readonly string[]) =>
       items.join(language === 'ar' ? '، ' : ', '),
   };

@@ -18,7 +18,7 @@ export function useOrderFacts({
     {label: t('wizard.steps.plan'), value: format.name(plan.names)},
     {
       label: t('payment.for'),
-      value: format.list(lines.map(line => line.fullName)),
+      value: format.names(lines.map(line => line.fullName)),
     },
   ];
 }

@@ -28,7 +28,7 @@ export function PromotionCard({
     .slice(0, MOST_NAMED)
     .map(({names}) => format.name(names));
   const count = promotion.facilityIds.length - named.length;
-  const names = format.list(named);
+  const names = count > 0 ? format.list(named) : format.names(named);
   const eligible =
     count > 0 ? t('promotions.andOthers', {names, count}) : names;
 
