@@ -23,7 +23,6 @@ interface Refund {
   orderId: string;
   subscriptionId: string;
   amount: Centimes;
-  tender?: Tender;
   staffId?: string;
 }
 
@@ -111,7 +110,7 @@ export class InvoiceIssuer {
         ...refund,
         kind: 'credit_note',
         facilityId: invoice.facilityId,
-        tender: refund.tender ?? invoice.tender,
+        tender: invoice.tender,
         content: {
           ...invoice.content,
           lines,

@@ -12,7 +12,6 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import {facilityRef} from '../catalogue/catalogue.tables';
 import {instant, primaryId} from '../database/columns';
 import {orders} from '../orders/orders.tables';
 import {tender} from '../payments/payments.tables';
@@ -35,7 +34,8 @@ export const invoices = pgTable(
       .references(() => orders.id),
     /** What a credit note refunds. */
     subscriptionId: uuid().references(() => subscriptions.id),
-    facilityId: facilityRef(),
+    // No foreign key: deleting a facility would read every document.
+    facilityId: uuid().notNull(),
     /** Who took or gave back the money, if it was a member of staff. */
     staffId: uuid().references(() => staff.id),
     tender: tender().notNull(),
@@ -50,8 +50,9 @@ export const invoices = pgTable(
     uniqueIndex('invoices_one_each')
       .on(table.orderId, table.kind)
       .where(sql`kind <> 'credit_note'`),
+    // One by staff, and one for the rest if the processor then takes the payment back.
     uniqueIndex('invoices_one_refund')
-      .on(table.subscriptionId)
+      .on(table.subscriptionId, sql`(staff_id is null)`)
       .where(sql`subscription_id is not null`),
     // Holds every column of the takings reports, which then never read the table.
     index('invoices_takings')

@@ -98,7 +98,10 @@ export class OrdersService {
       ...attempt,
       collector,
       language: language ?? account.language,
-      status: this.processors.mustRegister(collector) ? 'created' : 'pending',
+      status:
+        total > 0 && this.processors.mustRegister(collector)
+          ? 'created'
+          : 'pending',
     });
     if (total === 0) {
       await this.settlement.settle(tx, order, {tender: 'free', amount: 0});

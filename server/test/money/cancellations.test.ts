@@ -2,6 +2,7 @@ import {expect, test} from 'vitest';
 import {addGate, addMember, addStaff} from '../support/callers';
 import {booked} from '../support/catalogue';
 import {ok, refused} from '../support/client';
+import {mailsTo} from '../support/inbox';
 import {basketOf, buy, placeOrder, tokenOf} from '../support/purchases';
 import {startWorld} from '../support/world';
 import {addShop} from './sales';
@@ -15,7 +16,11 @@ async function sold() {
     (await ok(sale.member.get('/invoices'))).filter(
       ({kind}) => kind === 'credit_note',
     );
-  return {shop, sale, creditNotes};
+  const letters = async () =>
+    (await mailsTo(world, sale.member.email)).filter(
+      ({subject}) => subject === 'Subscription cancelled',
+    );
+  return {shop, sale, creditNotes, letters};
 }
 
 test('cancelling frees the seats, stops the card and issues a credit note', async () => {
@@ -32,6 +37,18 @@ test('cancelling frees the seats, stops the card and issues a credit note', asyn
   expect(await creditNotes()).toMatchObject([
     {id: creditNoteId, amount: 120.5, tender: 'cmi'},
   ]);
+});
+
+test('the family is told, and gets the credit note', async () => {
+  const {shop, sale, creditNotes, letters} = await sold();
+  await ok(shop.cancel(sale, 120.5));
+
+  const [{number}] = await creditNotes();
+  const [letter, ...others] = await letters();
+  expect(others).toEqual([]);
+  expect(letter.text).toMatch(/120\.50\sMAD[^]*Swimming[^]*REG-/);
+  expect(letter.attachments).toMatchObject([{filename: `${number}.pdf`}]);
+  expect(letter.attachments[0].content.toString('ascii', 0, 4)).toBe('%PDF');
 });
 
 test('the log names the reference, and not the member', async () => {
@@ -84,11 +101,14 @@ test('a renewal that has not started is unused in full, and leaves the seat when
   expect(await booked(world, shop.plan)).toBe(1);
 });
 
-test('no refund means no credit note', async () => {
-  const {shop, sale, creditNotes} = await sold();
+test('no refund means no credit note, and a letter that promises none', async () => {
+  const {shop, sale, creditNotes, letters} = await sold();
 
   expect(await ok(shop.cancel(sale, 0))).toEqual({creditNoteId: null});
   expect(await creditNotes()).toEqual([]);
+  expect(await letters()).toMatchObject([
+    {text: expect.not.stringContaining('refund'), attachments: []},
+  ]);
   expect(await booked(world, shop.plan)).toBe(0);
 });
 

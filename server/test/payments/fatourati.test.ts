@@ -1,18 +1,27 @@
-import {expect, test} from 'vitest';
+import {expect, test, vi} from 'vitest';
+import {AccountEraser} from '../../src/accounts/personal-data/account-eraser';
+import {CardProcessors} from '../../src/payments/card-processors';
 import {signatureOf} from '../../src/payments/fatourati/signature';
-import {addMember} from '../support/callers';
-import {addPlan, booked} from '../support/catalogue';
+import {addMember, addPerson, addStaff} from '../support/callers';
+import {addPlan, addPromotion, booked} from '../support/catalogue';
 import {ok, refused} from '../support/client';
+import {mailsTo} from '../support/inbox';
 import {basketOf, placeOrder} from '../support/purchases';
 import {startWorld} from '../support/world';
 
 const world = startWorld();
 
-async function orderBill() {
+async function orderBill({withChild = false} = {}) {
   const member = await addMember(world);
+  const people = withChild
+    ? [member.self, await addPerson(world, member)]
+    : [member.self];
   const plan = await addPlan(world);
   const order = await ok(
-    placeOrder(member, {...basketOf(member, plan), processor: 'fatourati'}),
+    placeOrder(member, {
+      ...basketOf(member, plan, people),
+      processor: 'fatourati',
+    }),
   );
   const {reference} = order.fatourati;
   return {
@@ -101,6 +110,67 @@ test('a cancellation after the payment takes the subscription back, with one cre
     {kind: 'receipt'},
     {kind: 'invoice'},
   ]);
+});
+
+const creditedFor = async order => {
+  const notes = await world.query(
+    "select amount from invoices where order_id = $1 and kind = 'credit_note' order by number",
+    [order.id],
+  );
+  return notes.map(({amount}) => amount / 100);
+};
+
+test('the family gets one letter for a cancellation, with each credit note', async () => {
+  const {member, notify} = await orderBill({withChild: true});
+  await notify('payment');
+  await notify('cancellation');
+  await notify('cancellation');
+  const letters = (await mailsTo(world, member.email)).filter(
+    ({subject}) => subject === 'Subscription cancelled',
+  );
+  expect(letters).toHaveLength(1);
+  expect(letters[0].text).toMatch(/300\sMAD[^]*Amina Alaoui[^]*Yassine Alaoui/);
+  expect(letters[0].attachments).toHaveLength(2);
+});
+
+test.each([
+  [0, [200]],
+  [50, [50, 150]],
+  [200, [200]],
+])(
+  'after staff refunded %d MAD, a cancellation credits the rest',
+  async (refund, notes) => {
+    const {plan, order, notify} = await orderBill();
+    await notify('payment');
+    const manager = await addStaff(world, 'manager', plan.facilityId);
+    await ok(
+      manager.post(`/staff/subscriptions/${order.subscriptionIds[0]}/cancel`, {
+        refund,
+      }),
+    );
+    await notify('cancellation');
+    expect(await creditedFor(order)).toEqual(notes);
+  },
+);
+
+test('a cancellation is credited even after the account is deleted', async () => {
+  const {member, order, notify} = await orderBill();
+  await notify('payment');
+  await world.server.get(AccountEraser).erase(member.id);
+  await notify('cancellation');
+  expect(await creditedFor(order)).toEqual([200]);
+});
+
+test('Fatourati hears nothing of a total of 0', async () => {
+  const register = vi.spyOn(world.server.get(CardProcessors), 'register');
+  const member = await addMember(world);
+  const plan = await addPlan(world);
+  await addPromotion(world, plan, {percentOff: 100});
+  const order = await ok(
+    placeOrder(member, {...basketOf(member, plan), processor: 'fatourati'}),
+  );
+  expect(order.status).toBe('paid');
+  expect(register).not.toHaveBeenCalled();
 });
 
 test('the plain SHA-256 signature leaves out blank values', () => {

@@ -4,7 +4,7 @@ import type {Language} from '@douz/domain/contracts/values';
 import {writeDate, writeInstant} from '@douz/domain/format/dates';
 import {inLanguage, leftToRight} from '@douz/domain/format/language';
 import {writeAmount} from '@douz/domain/format/numbers';
-import {toDirhams} from '@douz/domain/rules/money';
+import {sumOf, toDirhams} from '@douz/domain/rules/money';
 import type {Zone} from '@douz/domain/rules/time';
 import type {InvoiceRow} from '../../invoices/invoices.tables';
 import type {payments} from '../../payments/payments.tables';
@@ -13,7 +13,6 @@ import {memberTexts} from './member.texts';
 
 export function receiptLetter(
   {number, amount, content}: InvoiceRow,
-  pdf: Buffer,
   language: Language,
 ): Letter {
   const t = memberTexts(language);
@@ -34,7 +33,6 @@ export function receiptLetter(
       ]),
       [t('amount'), writeAmount(toDirhams(amount), language)],
     ],
-    attachments: [{filename: `${number}.pdf`, content: pdf}],
   };
 }
 
@@ -84,6 +82,16 @@ export function codeExpiringLetter(
   };
 }
 
+function whoAndWhere(
+  {beneficiaryName, activity, facility}: Subscription,
+  language: Language,
+): Fact {
+  const names = [activity, facility].map(each =>
+    inLanguage(each.names, language),
+  );
+  return [beneficiaryName, names.join(' · ')];
+}
+
 export function endingLetter(
   ending: readonly Subscription[],
   language: Language,
@@ -93,16 +101,32 @@ export function endingLetter(
     language,
     subject: t('endingSubject'),
     paragraphs: [t('ending')],
-    facts: ending.flatMap(
-      ({beneficiaryName, activity, facility, endDate}): Fact[] => [
-        [
-          beneficiaryName,
-          [activity, facility]
-            .map(({names}) => inLanguage(names, language))
-            .join(' · '),
-        ],
-        [t('lastDay'), writeDate(endDate, language, 'long')],
-      ],
-    ),
+    facts: ending.flatMap((each): Fact[] => [
+      whoAndWhere(each, language),
+      [t('lastDay'), writeDate(each.endDate, language, 'long')],
+    ]),
+  };
+}
+
+export function cancelledLetter(
+  cancelled: readonly Subscription[],
+  creditNotes: readonly InvoiceRow[],
+  language: Language,
+): Letter {
+  const t = memberTexts(language);
+  const credited = sumOf(creditNotes.map(note => note.amount));
+  const amount = writeAmount(toDirhams(credited), language);
+  return {
+    language,
+    subject: t('cancelledSubject'),
+    paragraphs: [
+      t('cancelled'),
+      ...(credited > 0 ? [t('credited', {amount})] : []),
+    ],
+    facts: cancelled.flatMap((each): Fact[] => [
+      whoAndWhere(each, language),
+      [t('reference'), leftToRight(each.reference, language)],
+    ]),
+    note: t('cancelledNote'),
   };
 }

@@ -1,22 +1,23 @@
-import type {Language} from '@douz/domain/contracts/values';
+import {found} from '@douz/domain/failures/refusal';
 import {isUnpaid} from '@douz/domain/rules/orders';
 import {isEndingSoon} from '@douz/domain/rules/subscriptions';
 import {Injectable} from '@nestjs/common';
-import {and, eq} from 'drizzle-orm';
+import {eq, inArray} from 'drizzle-orm';
 import {accountWithId} from '../../accounts/account.queries';
 import {Database} from '../../database/database';
 import {onlyRow} from '../../database/rows';
-import {invoices} from '../../invoices/invoices.tables';
+import {invoices, type InvoiceRow} from '../../invoices/invoices.tables';
 import {PdfPrinter} from '../../invoices/pdf/pdf-printer';
 import type {JobPayloads} from '../../jobs/enqueue';
 import {OnJob} from '../../jobs/on-job';
 import {OrderReader} from '../../orders/order-reader';
 import {payments} from '../../payments/payments.tables';
-import {subscriptionsOfAccount} from '../../subscriptions/subscription.queries';
-import {NetworkClock} from '../../time/network-clock';
+import {subscriptionsWithIds} from '../../subscriptions/subscription.queries';
+import {NetworkClock, type Moment} from '../../time/network-clock';
 import type {Letter} from '../letter';
-import {Mailer} from '../mailer';
+import {HolderMail} from './holder-mail';
 import {
+  cancelledLetter,
   codeExpiringLetter,
   endingLetter,
   receiptLetter,
@@ -30,25 +31,20 @@ export class MemberMail {
   constructor(
     private readonly db: Database,
     private readonly clock: NetworkClock,
-    private readonly mailer: Mailer,
+    private readonly holders: HolderMail,
     private readonly orders: OrderReader,
     private readonly printer: PdfPrinter,
   ) {}
 
   @OnJob('mail_receipt')
   async receipt({orderId}: JobPayloads['mail_receipt']): Promise<void> {
-    const {accountId} = await this.orders.withId(orderId);
-    await this.toHolder(accountId, async language => {
-      const receipt = onlyRow(
-        await this.db
-          .select()
-          .from(invoices)
-          .where(
-            and(eq(invoices.orderId, orderId), eq(invoices.kind, 'receipt')),
-          ),
+    const {accountId, receiptId} = await this.orders.withId(orderId);
+    await this.holders.send(accountId, async language => {
+      const receipts = await this.documents([found(receiptId)]);
+      return this.attaching(
+        receipts,
+        receiptLetter(onlyRow(receipts), language),
       );
-      const pdf = await this.printer.print(receipt, language);
-      return receiptLetter(receipt, pdf, language);
     });
   }
 
@@ -58,7 +54,7 @@ export class MemberMail {
       await this.db.select().from(payments).where(eq(payments.id, paymentId)),
     );
     const {accountId} = await this.orders.withId(payment.orderId);
-    await this.toHolder(accountId, language =>
+    await this.holders.send(accountId, language =>
       refundLetter(payment, this.clock.zone, language),
     );
   }
@@ -67,7 +63,7 @@ export class MemberMail {
   async codeExpiring(job: JobPayloads['mail_code_expiring']): Promise<void> {
     const order = await this.orders.withId(job.orderId);
     if (isUnpaid(order.status)) {
-      await this.toHolder(order.accountId, language =>
+      await this.holders.send(order.accountId, language =>
         codeExpiringLetter(order, this.clock.zone, language),
       );
     }
@@ -76,35 +72,56 @@ export class MemberMail {
   @OnJob('mail_ending_soon')
   async endingSoon(job: JobPayloads['mail_ending_soon']): Promise<void> {
     const moment = this.clock.read();
-    const held = await subscriptionsOfAccount(this.db, job.accountId, moment);
-    const ending = held.filter(
-      each =>
-        job.subscriptionIds.includes(each.id) &&
-        isEndingSoon(each, moment.today),
-    );
+    const held = await this.stillOwn(job, moment);
+    const ending = held.filter(each => isEndingSoon(each, moment.today));
     if (ending.length > 0) {
-      await this.toHolder(job.accountId, language =>
+      await this.holders.send(job.accountId, language =>
         endingLetter(ending, language),
       );
     }
   }
 
-  /** Sends nothing for a sale made on site or a deleted account. */
-  private async toHolder(
-    accountId: string | null,
-    write: (language: Language) => Letter | Promise<Letter>,
-  ): Promise<void> {
-    const [holder] = await accountWithId(this.db).execute({id: accountId});
-    if (holder) {
-      const {email, language, fullName: name} = holder;
-      const letter = await write(language);
-      await this.mailer.send(email, {
-        ...letter,
-        paragraphs: [
-          memberTexts(language)('greeting', {name}),
-          ...letter.paragraphs,
-        ],
-      });
+  @OnJob('mail_cancelled')
+  async cancelled(job: JobPayloads['mail_cancelled']): Promise<void> {
+    const cancelled = await this.stillOwn(job, this.clock.read());
+    const creditNotes = await this.documents(job.creditNoteIds);
+    await this.holders.send(job.accountId, language =>
+      this.attaching(
+        creditNotes,
+        cancelledLetter(cancelled, creditNotes, language),
+      ),
+    );
+  }
+
+  private async stillOwn(
+    job: {accountId: string; subscriptionIds: string[]},
+    moment: Moment,
+  ) {
+    const named = await subscriptionsWithIds(
+      this.db,
+      job.subscriptionIds,
+      moment,
+    );
+    return named.filter(({accountId}) => accountId === job.accountId);
+  }
+
+  private documents(ids: string[]): Promise<InvoiceRow[]> {
+    return this.db
+      .select()
+      .from(invoices)
+      .where(inArray(invoices.id, ids))
+      .orderBy(invoices.number);
+  }
+
+  private async attaching(
+    documents: InvoiceRow[],
+    letter: Letter,
+  ): Promise<Letter> {
+    const attachments = [];
+    for (const document of documents) {
+      const content = await this.printer.print(document, letter.language);
+      attachments.push({filename: `${document.number}.pdf`, content});
     }
+    return {...letter, attachments};
   }
 }

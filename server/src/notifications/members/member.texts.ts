@@ -26,6 +26,15 @@ export const memberTexts = defineTexts({
     ending:
       'Renew in the Douz app, under Registrations, by the last day shown below to keep your slots.',
     lastDay: 'Last day',
+
+    cancelledSubject: 'Subscription cancelled',
+    cancelled:
+      'Each subscription below has been cancelled, and its access card no longer opens the gate.',
+    credited:
+      'A refund of {{amount}} is made the way that you paid. Each credit note is attached.',
+    cancelledNote:
+      'If you did not expect this, reply to this message or ask at the facility’s counter.',
+    reference: 'Reference',
   },
   fr: {
     greeting: 'Bonjour {{name}},',
@@ -52,6 +61,15 @@ export const memberTexts = defineTexts({
     ending:
       'Pour garder vos créneaux, renouvelez dans l’application Douz, rubrique Inscriptions, au plus tard le dernier jour indiqué ci-dessous.',
     lastDay: 'Dernier jour',
+
+    cancelledSubject: 'Résiliation d’abonnement',
+    cancelled:
+      'Chaque abonnement ci-dessous a été résilié, et sa carte d’accès n’ouvre plus le portique.',
+    credited:
+      'Un remboursement de {{amount}} est effectué par votre moyen de paiement. Chaque avoir est en pièce jointe.',
+    cancelledNote:
+      'Si vous ne vous y attendiez pas, répondez à ce message ou adressez-vous au guichet du centre.',
+    reference: 'Référence',
   },
   ar: {
     greeting: 'مرحبًا {{name}}،',
@@ -78,5 +96,14 @@ export const memberTexts = defineTexts({
     ending:
       'للاحتفاظ بمواعيدك، جدّد من قسم التسجيلات في تطبيق Douz في أجل أقصاه آخر يوم مبيَّن أدناه.',
     lastDay: 'آخر يوم',
+
+    cancelledSubject: 'إلغاء اشتراك',
+    cancelled:
+      'تم إلغاء كل اشتراك مبيَّن أدناه، ولم تعد بطاقة الدخول الخاصة به تفتح البوابة.',
+    credited:
+      'يُعاد إليك مبلغ {{amount}} بوسيلة الأداء نفسها، وتجد كل إشعار دائن مرفقًا بهذه الرسالة.',
+    cancelledNote:
+      'إذا لم تكن تتوقع ذلك، يمكنك الرد على هذه الرسالة أو الاستفسار في شباك المركز.',
+    reference: 'المرجع',
   },
 });

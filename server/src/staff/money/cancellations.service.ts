@@ -45,13 +45,10 @@ export class CancellationsService {
       throw new Refusal('refund_too_large', {field: 'refund'});
     }
     return this.db.transaction(async tx => {
-      const cancelled = await this.refunds.refund(tx, id, {
+      const creditNoteId = await this.refunds.refund(tx, id, {
         amount,
         staffId: by.id,
       });
-      if (!cancelled) {
-        throw new Refusal('not_cancellable');
-      }
       await recordAudit(tx, {
         by,
         at: this.clock.now(),
@@ -61,7 +58,7 @@ export class CancellationsService {
         label: subscription.reference,
         amount: toDirhams(amount),
       });
-      return cancelled;
+      return {creditNoteId};
     });
   }
 
