@@ -45,6 +45,7 @@ export const payments = pgTable(
       table.orderId,
       table.tender,
       table.externalId,
+      table.amount,
     ),
     uniqueIndex('payments_one_applied')
       .on(table.orderId)

@@ -56,6 +56,7 @@ export class SettlementService {
           eq(payments.orderId, order.id),
           eq(payments.tender, tender),
           eq(payments.externalId, externalId),
+          eq(payments.amount, payment.amount),
         ),
       );
     if (earlier) {

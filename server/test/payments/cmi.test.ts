@@ -3,7 +3,8 @@ import {
   openHostedPage,
   sendCallback,
 } from '@douz/dev/processors/cmi-notices';
-import {describe, expect, test} from 'vitest';
+import {startStack} from '@douz/dev/server/stack';
+import {describe, expect, onTestFinished, test} from 'vitest';
 import {addMember, addPerson} from '../support/callers';
 import {addPlan, addPromotion, booked} from '../support/catalogue';
 import {ok} from '../support/client';
@@ -120,6 +121,38 @@ describe('the callback', () => {
       'FAILURE',
     );
     expect((await reread()).status).toBe('pending');
+  });
+
+  test('of a wrong amount is never taken for a repeat of the right one', async () => {
+    const {request} = await startPaying();
+    const answers = [];
+    for (const amount of ['1.00', '270.00', '2.00']) {
+      answers.push(
+        await sendCallback(
+          cmiNotice(request, 'approve', {amount, TransId: 'T1'}),
+        ),
+      );
+    }
+    expect(answers).toEqual(['FAILURE', 'ACTION=POSTAUTH', 'FAILURE']);
+  });
+
+  test("pays a page that was opened before the server's address changed", async () => {
+    const {request} = await startPaying();
+    const {databaseUrl, clock} = world;
+    const moved = await startStack({
+      databaseUrl,
+      clock,
+      env: {SCHEDULED_JOBS: 'false'},
+    });
+    onTestFinished(moved.stop);
+    expect(
+      await ok(
+        world.anyone.post(
+          `${moved.url}/pay/cmi/callback`,
+          new URLSearchParams(cmiNotice(request, 'approve')),
+        ),
+      ),
+    ).toBe('ACTION=POSTAUTH');
   });
 
   test('is not forged by renaming the fields of the signed request', async () => {

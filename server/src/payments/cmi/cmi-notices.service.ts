@@ -2,14 +2,13 @@ import type {PaymentReturn} from '@douz/domain/contracts/orders';
 import {found} from '@douz/domain/failures/refusal';
 import {toCentimes} from '@douz/domain/rules/money';
 import {Inject, Injectable} from '@nestjs/common';
-import {eq} from 'drizzle-orm';
+import {and, eq} from 'drizzle-orm';
 import * as z from 'zod';
 import {Database} from '../../database/database';
 import {failOrder} from '../../orders/order-state';
 import {orders, type OrderRow} from '../../orders/orders.tables';
 import {SETTINGS, type Settings} from '../../settings/settings';
 import {NetworkClock} from '../../time/network-clock';
-import {cmiReturnUrl} from '../payment-urls';
 import {SettlementService} from '../settlement.service';
 import {MAD, wireAmountSchema, wireIdSchema} from '../wire';
 import {STORE_TYPE} from './cmi-processor';
@@ -95,7 +94,7 @@ export class CmiNoticesService {
   }
 
   private async verified(form: unknown) {
-    const {cmi, publicUrl} = this.settings;
+    const {cmi} = this.settings;
     const {data: notice} = noticeSchema.safeParse(
       cmi && verifiedFields(form, cmi.storeKey),
     );
@@ -106,10 +105,12 @@ export class CmiNoticesService {
       .select({order: orders})
       .from(cmiAttempts)
       .innerJoin(orders, eq(orders.id, cmiAttempts.orderId))
-      .where(eq(cmiAttempts.oid, notice.oid));
-    const pageKey = attempt?.order.pageKey;
-    return pageKey && notice.okurl === cmiReturnUrl(publicUrl, pageKey, 'ok')
-      ? {...notice, order: attempt.order}
-      : undefined;
+      .where(
+        and(
+          eq(cmiAttempts.oid, notice.oid),
+          eq(cmiAttempts.okUrl, notice.okurl),
+        ),
+      );
+    return attempt && {...notice, ...attempt};
   }
 }

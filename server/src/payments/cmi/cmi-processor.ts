@@ -44,10 +44,11 @@ export class CmiProcessor implements CardProcessor {
     if (seconds < SESSION_SECONDS.least) {
       return undefined;
     }
-    const oid = randomBytes(16).toString('hex');
-    await this.db.insert(cmiAttempts).values({oid, orderId: order.id});
-
     const {publicUrl, seller} = this.settings;
+    const oid = randomBytes(16).toString('hex');
+    const okUrl = cmiReturnUrl(publicUrl, pageKey, 'ok');
+    await this.db.insert(cmiAttempts).values({oid, orderId: order.id, okUrl});
+
     const request = {
       clientid: this.cmi.clientId,
       storetype: STORE_TYPE,
@@ -55,7 +56,7 @@ export class CmiProcessor implements CardProcessor {
       currency: MAD,
       amount: wireAmount(order.total),
       oid,
-      okUrl: cmiReturnUrl(publicUrl, pageKey, 'ok'),
+      okUrl,
       failUrl: cmiReturnUrl(publicUrl, pageKey, 'failed'),
       shopurl: cmiReturnUrl(publicUrl, pageKey, 'cancelled'),
       callbackUrl: `${publicUrl}/pay/cmi/callback`,

@@ -7,4 +7,6 @@ export const cmiAttempts = pgTable('cmi_attempts', {
   orderId: uuid()
     .notNull()
     .references(() => orders.id),
+  /** As it was sent, since the server's address can change before CMI answers. */
+  okUrl: text().notNull(),
 });
