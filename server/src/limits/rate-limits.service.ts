@@ -9,6 +9,7 @@ import {SETTINGS, type Settings} from '../settings/settings';
 import {NetworkClock} from '../time/network-clock';
 import {addressBlockOf} from './address-block';
 import {rateLimits} from './limits.tables';
+import {turnsByKey} from './turns-by-key';
 
 export interface Limit {
   name: string;
@@ -16,6 +17,8 @@ export interface Limit {
   /** In milliseconds. */
   per: number;
 }
+
+type Attempter = {who: string; address: string};
 
 const per = 15 * MINUTE;
 const WRONG_PASSWORDS = {name: 'password', most: 10, per};
@@ -26,6 +29,7 @@ const WRONG_PASSWORDS_BY_ADDRESS = {name: 'password-address', most: 1000, per};
 @Injectable()
 export class RateLimits {
   private readonly counters;
+  private readonly inTurn = turnsByKey();
 
   constructor(
     pool: Pool,
@@ -62,12 +66,22 @@ export class RateLimits {
     return giveBack;
   }
 
+  /** One person's attempts take turns, so that right ones never fill the limit together. */
+  passwordAttempt<Result>(
+    attempter: Attempter,
+    check: () => Promise<Result>,
+  ): Promise<Result> {
+    return this.inTurn(attempter.who, () =>
+      this.countIfWrong(attempter, check),
+    );
+  }
+
   /**
    * Only wrong passwords, for which `check` gives nothing, stay counted. Each is
    * counted before its check, so guesses sent at once cannot slip past together.
    */
-  async passwordAttempt<Result>(
-    {who, address}: {who: string; address: string},
+  private async countIfWrong<Result>(
+    {who, address}: Attempter,
     check: () => Promise<Result>,
   ): Promise<Result> {
     const spent = [];

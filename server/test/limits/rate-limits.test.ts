@@ -49,6 +49,23 @@ test('a limit holds across servers, to the exact count', async () => {
 });
 
 test.each([
+  ['right passwords at once all get in', true, 30],
+  ['wrong passwords at once get ten tries', false, 10],
+])('thirty %s', async (_name, isRight, checked) => {
+  const attempter = {who: newEmail(), address: '203.0.113.1'};
+  const outcomes = await Promise.allSettled(
+    Array.from({length: 30}, () =>
+      world.server
+        .get(RateLimits)
+        .passwordAttempt(attempter, async () => isRight),
+    ),
+  );
+  expect(outcomes.filter(({status}) => status === 'fulfilled')).toHaveLength(
+    checked,
+  );
+});
+
+test.each([
   ['203.0.113.7', '::ffff:203.0.113.7', '203.0.113.8'],
   ['2001:db8:0:1::1', '2001:db8:0:1::beef', '2001:db8:0:2::1'],
   ['198.51.100.1', '192.0.2.9, 198.51.100.1', '192.0.2.9'],
