@@ -7,7 +7,7 @@ import {
   StreamableFile,
   type OnApplicationShutdown,
 } from '@nestjs/common';
-import {Piscina} from 'piscina';
+import {Tinypool} from 'tinypool';
 import type {InvoiceRow} from '../invoices.tables';
 
 export interface PrintJob {
@@ -17,18 +17,22 @@ export interface PrintJob {
 
 const MOST_WAITING = 100;
 
-/** A page takes tens of milliseconds to lay out, so a thread does it while gates are served. */
+/** A page takes tens of milliseconds to lay out, so another process does it while gates are served. */
 @Injectable()
 export class PdfPrinter implements OnApplicationShutdown {
-  private readonly pool = new Piscina<PrintJob, Uint8Array>({
+  private readonly pool = new Tinypool({
     filename: new URL(
       `./pdf.worker${extname(import.meta.url)}`,
       import.meta.url,
     ).href,
+    runtime: 'child_process',
+    serialization: 'advanced',
+    env: process.env as Record<string, string>,
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: 5 * MINUTE,
-  });
+    // An idle printer that dies is replaced. Unheard, that would end the server.
+  }).on('error', () => {});
 
   /** In the language of the sale by default. Only the labels differ by language. */
   async print(
