@@ -205,7 +205,9 @@ test('an activity can be renamed, and deleted only while nothing uses it', async
   expect(await admin.delete(`${ACTIVITIES}/${activityId}`)).toMatchObject(
     refused(422, 'activity_in_use'),
   );
-  await ok(admin.delete(`${ACTIVITIES}/${id}`));
+  expect(await ok(admin.delete(`${ACTIVITIES}/${id}`))).toEqual({
+    outcome: 'deleted',
+  });
   expect(await actionsOf(world, admin)).toEqual([
     'activity_added',
     'activity_changed',

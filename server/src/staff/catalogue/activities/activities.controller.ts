@@ -5,6 +5,7 @@ import {
 import {
   createdSchema,
   managedActivitySchema,
+  removalSchema,
 } from '@douz/domain/contracts/managed-catalogue';
 import {Body, Controller, Delete, Get, Post, Put} from '@nestjs/common';
 import {ForStaff} from '../../../http/access-rules';
@@ -47,7 +48,7 @@ export class ActivitiesController {
   }
 
   @Delete(':id')
-  @Answers('Delete an activity that nothing uses')
+  @Answers('Delete an activity that nothing uses', removalSchema)
   remove(@CallingStaff() caller: StaffCaller, @IdParam() id: string) {
     return this.activities.remove(caller, id);
   }

@@ -1,5 +1,5 @@
 import type {ActivityDraft} from '@douz/domain/contracts/catalogue-drafts';
-import type {Created} from '@douz/domain/contracts/managed-catalogue';
+import type {Created, Removal} from '@douz/domain/contracts/managed-catalogue';
 import {Refusal} from '@douz/domain/failures/refusal';
 import {activityFaults} from '@douz/domain/rules/catalogue/network';
 import {Injectable} from '@nestjs/common';
@@ -44,7 +44,7 @@ export class ActivitiesService {
     });
   }
 
-  remove(caller: StaffCaller, id: string) {
+  remove(caller: StaffCaller, id: string): Promise<Removal> {
     return this.editor.edit(caller, async ({tx, audit}) => {
       const {inUse, names} = withId(await readActivities(tx), id);
       if (inUse) {
@@ -52,6 +52,7 @@ export class ActivitiesService {
       }
       await tx.delete(activities).where(eq(activities.id, id));
       await audit('activity_deleted', id, names);
+      return {outcome: 'deleted'};
     });
   }
 }

@@ -18,7 +18,7 @@ export const importMembers: Importer = (tables, findings) => {
   const rows = readRows(tables, memberReader, findings);
 
   return async context => {
-    const {tx, importId, caller, moment, maySave, onProgress} = context;
+    const {tx, importId, caller, maySave, onProgress} = context;
     const known = await readBareFacilities(tx, caller.facilityId);
     const directory = new Directory(context, known, await readActivities(tx));
     const tally = {
