@@ -24,7 +24,7 @@ export function Station({facilityId}: {facilityId: string}) {
   const [searchesWiped, setSearchesWiped] = useState(0);
   const checkpoint = useCheckpoint(facilityId, hasSound);
   const stage = useRef<HTMLDivElement>(null);
-  const revealStage = () => stage.current?.scrollIntoView({block: 'nearest'});
+  const revealStage = () => stage.current?.scrollIntoView();
 
   useScanner((strokes, inField) => {
     if (strokes.length < SHORTEST_SCAN[inField ? 'inField' : 'elsewhere']) {

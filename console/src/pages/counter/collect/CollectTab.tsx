@@ -11,6 +11,11 @@ import {OrderContents} from './OrderContents';
 import {Settlement} from './Settlement';
 import {useCollection} from './useCollection';
 
+// On a small screen the change would be below the fold.
+function reveal(element: HTMLElement | null): void {
+  element?.scrollIntoView({block: 'nearest'});
+}
+
 export function CollectTab() {
   const {t} = useTranslation();
   const collection = useCollection();
@@ -52,7 +57,9 @@ export function CollectTab() {
           key={lookup.submittedAt}
           className="grid items-start gap-4 md:grid-cols-2">
           <OrderContents order={lookup.data} code={lookup.variables} />
-          <Settlement order={lookup.data} collection={collection} />
+          <div ref={reveal} className="min-w-0 scroll-mb-4">
+            <Settlement order={lookup.data} collection={collection} />
+          </div>
         </div>
       )}
     </>

@@ -37,7 +37,9 @@ export function SaleMade({sale, change, onDone}: Props) {
         glyph={Ticket}
         tone="violet"
         label={t('members.reference')}
-        value={ltr(sale.reference)}
+        value={
+          <span className="max-sm:text-heading">{ltr(sale.reference)}</span>
+        }
         detail={sale.beneficiaryName}
       />
       <TermFacts term={sale} />

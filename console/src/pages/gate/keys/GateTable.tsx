@@ -58,7 +58,6 @@ export function GateTable({gates}: {gates: readonly Gate[]}) {
           },
           {
             header: t('common.actions'),
-            bare: true,
             end: true,
             cell: gate =>
               !gate.revokedAt && (

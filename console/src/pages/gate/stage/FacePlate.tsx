@@ -28,6 +28,7 @@ export function FacePlate({face, children}: PropsWithChildren<{face: Face}>) {
         <Notice
           tone="warning"
           glyph={Danger}
+          className="max-sm:order-first"
           title={t('gate.identityChanged.title')}>
           {t('gate.identityChanged.message')}
         </Notice>
