@@ -28,6 +28,8 @@ const FAULTS = {
     where sub.status::text <> case
       when orders.status in ('created', 'pending') then 'pending_payment'
       when orders.status <> 'paid' or exists (select from invoices where subscription_id = sub.id) then 'cancelled'
+      when exists (select from audit_entries where subject_id = sub.id
+        and action = 'subscription_cancelled' and facts ->> 'amount' = '0') then 'cancelled'
       when sub.beneficiary_id is null then sub.status::text
       else 'active' end`,
   'seats held by nobody': `
