@@ -49,7 +49,7 @@ export function Station({facilityId}: {facilityId: string}) {
         'grid grid-cols-1 gap-4 lg:grid-cols-[minmax(0,1fr)_22rem] lg:grid-rows-1',
         isFull
           ? 'station-cover fixed inset-0 z-30 overflow-y-auto bg-page p-4 max-lg:auto-rows-max'
-          : 'lg:h-[calc(100dvh-12rem)] lg:min-h-[36rem]',
+          : 'lg:h-[calc(100dvh-12rem)] lg:min-h-[33rem] lg:[[role=tabpanel]>&]:h-[calc(100dvh-16rem)]',
       )}>
       <div
         ref={stage}
