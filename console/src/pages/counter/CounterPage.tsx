@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {useSearchParams} from 'react-router';
+import {KeyHint} from '../../components/Button/KeyHint';
 import {AtFacility} from '../../components/Page/AtFacility';
 import {Page} from '../../components/Page/Page';
 import {Tabs} from '../../components/Tabs/Tabs';
 import {useShortcuts} from '../../utils/hooks/shortcuts';
 import {CollectTab} from './collect/CollectTab';
-import {KeyHint} from './KeyHint';
 import {RegisterTab} from './register/RegisterTab';
 import {TillTab} from './till/TillTab';
 

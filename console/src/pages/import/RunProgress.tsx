@@ -1,5 +1,5 @@
 import {Label, ProgressBar} from 'react-aria-components';
-import {ShareBar} from '../money/charts/ShareBar';
+import {ShareBar} from '../../components/Bar/ShareBar';
 
 export function RunProgress({
   label,

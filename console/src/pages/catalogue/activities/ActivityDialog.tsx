@@ -7,12 +7,12 @@ import type {ManagedActivity} from '@douz/domain/contracts/managed-catalogue';
 import {Radio, RadioGroup} from 'react-aria-components';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {ActivityPicture} from '../../../assets/ActivityPicture';
 import {FieldLabel} from '../../../components/Field/FieldLabel';
 import {FormDialog} from '../../../components/Form/FormDialog';
 import {useSchemaForm} from '../../../components/Form/useSchemaForm';
 import {cataloguePaths} from '../../../routes/catalogue';
 import {useSaveDraft} from '../../../utils/hooks/catalogue';
-import {ActivityPicture} from '../parts/ActivityPicture';
 import {NameFields, typedNames} from '../parts/NameFields';
 
 interface Props {

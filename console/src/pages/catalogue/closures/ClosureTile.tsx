@@ -4,14 +4,14 @@ import {CalendarRemove, Unlock} from 'iconsax-reactjs';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../../components/Badge/Badge';
 import {ConfirmDialog} from '../../../components/Dialog/ConfirmDialog';
+import {DialogButton} from '../../../components/Dialog/DialogButton';
 import {IconDisc} from '../../../components/Icon/IconDisc';
 import {toast} from '../../../components/Toast/toast';
+import {useCatalogueWords} from '../../../i18n/useCatalogueWords';
 import {useFormat} from '../../../i18n/useFormat';
 import {useLiftClosure} from '../../../utils/hooks/catalogue';
 import {useToday} from '../../../utils/hooks/clock';
-import {DialogButton} from '../parts/DialogButton';
 import {Tile} from '../parts/Tile';
-import {useCatalogueWords} from '../parts/useCatalogueWords';
 
 export function ClosureTile({
   facilityId,

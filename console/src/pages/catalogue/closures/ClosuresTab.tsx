@@ -1,9 +1,9 @@
 import type {ManagedFacility} from '@douz/domain/contracts/managed-catalogue';
 import {CalendarTick} from 'iconsax-reactjs';
 import {useTranslation} from 'react-i18next';
-import {DialogButton} from '../parts/DialogButton';
+import {DialogButton} from '../../../components/Dialog/DialogButton';
+import {TabIntro} from '../../../components/Tabs/TabIntro';
 import {EmptyCard} from '../parts/EmptyCard';
-import {TabIntro} from '../parts/TabIntro';
 import {Tiles} from '../parts/Tile';
 import {ClosureDialog} from './ClosureDialog';
 import {ClosureTile} from './ClosureTile';

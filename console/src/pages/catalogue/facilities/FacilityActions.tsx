@@ -1,9 +1,9 @@
 import type {ManagedFacility} from '@douz/domain/contracts/managed-catalogue';
 import {Edit2} from 'iconsax-reactjs';
 import {useTranslation} from 'react-i18next';
+import {DialogButton} from '../../../components/Dialog/DialogButton';
 import {useFormat} from '../../../i18n/useFormat';
 import {cataloguePaths} from '../../../routes/catalogue';
-import {DialogButton} from '../parts/DialogButton';
 import {UpkeepMenu} from '../parts/UpkeepMenu';
 import {FacilityDialog} from './FacilityDialog';
 

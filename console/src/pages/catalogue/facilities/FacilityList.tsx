@@ -2,10 +2,10 @@ import {Buildings, DocumentUpload} from 'iconsax-reactjs';
 import {useTranslation} from 'react-i18next';
 import {ButtonLink} from '../../../components/Button/ButtonLink';
 import {Card} from '../../../components/Card/Card';
+import {DialogButton} from '../../../components/Dialog/DialogButton';
 import {EmptyState} from '../../../components/State/EmptyState';
 import {QueryView} from '../../../components/State/QueryView';
 import {useOutlines} from '../../../utils/hooks/catalogue';
-import {DialogButton} from '../parts/DialogButton';
 import {FacilityDialog} from './FacilityDialog';
 import {FacilityTable} from './FacilityTable';
 

@@ -1,5 +1,6 @@
 import type {FacilityOutline} from '@douz/domain/contracts/managed-catalogue';
 import {useTranslation} from 'react-i18next';
+import {ActivityPicture} from '../../../assets/ActivityPicture';
 import {Badge} from '../../../components/Badge/Badge';
 import {Icon} from '../../../components/Icon/Icon';
 import {ChevronNext} from '../../../components/Icon/marks';
@@ -7,7 +8,6 @@ import {Captioned} from '../../../components/Table/Captioned';
 import type {TableColumn} from '../../../components/Table/DataTable';
 import {useFormat} from '../../../i18n/useFormat';
 import {useManagedActivities} from '../../../utils/hooks/catalogue';
-import {ActivityPicture} from '../parts/ActivityPicture';
 
 const MOST_PICTURES = 6;
 const TONES = {

@@ -7,7 +7,7 @@ import {Checkbox} from '../../../components/Choice/Checkbox';
 import {TimeField} from '../../../components/Field/TimeField';
 import {Cross} from '../../../components/Icon/marks';
 import {ActionMenu} from '../../../components/Menu/ActionMenu';
-import {useCatalogueWords} from '../parts/useCatalogueWords';
+import {useCatalogueWords} from '../../../i18n/useCatalogueWords';
 import type {HoursForm} from './useHoursForm';
 
 interface Props extends PropsWithChildren {

@@ -1,8 +1,8 @@
 import {Edit2} from 'iconsax-reactjs';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {DialogOpener} from '../../../components/Dialog/DialogButton';
 import {ActionMenu} from '../../../components/Menu/ActionMenu';
-import type {DialogOpener} from './DialogButton';
 import {
   STANDING_GLYPHS,
   standingChange,

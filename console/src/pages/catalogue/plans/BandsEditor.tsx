@@ -10,10 +10,10 @@ import {IconButton} from '../../../components/Button/IconButton';
 import {AmountField} from '../../../components/Field/AmountField';
 import {NumberField} from '../../../components/Field/NumberField';
 import {Notice} from '../../../components/Notice/Notice';
+import {useCatalogueWords} from '../../../i18n/useCatalogueWords';
+import {OLDEST_AGE} from '../../../i18n/useCatalogueWords';
 import {useFormat} from '../../../i18n/useFormat';
 import {FormPart} from '../parts/FormPart';
-import {useCatalogueWords} from '../parts/useCatalogueWords';
-import {OLDEST_AGE} from '../parts/useCatalogueWords';
 import type {PlanForm} from './usePlanForm';
 
 export function BandsEditor({form: {control}}: {form: PlanForm}) {

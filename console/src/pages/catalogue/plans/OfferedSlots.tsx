@@ -1,9 +1,9 @@
 import type {ManagedSlot} from '@douz/domain/contracts/managed-catalogue';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {useCatalogueWords} from '../../../i18n/useCatalogueWords';
 import {FormPart} from '../parts/FormPart';
 import {Pills} from '../parts/Pills';
-import {useCatalogueWords} from '../parts/useCatalogueWords';
 import type {PlanForm} from './usePlanForm';
 
 export function OfferedSlots({

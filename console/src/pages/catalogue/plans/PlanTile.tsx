@@ -6,12 +6,12 @@ import {isLive} from '@douz/domain/rules/catalogue/faults';
 import {Archive, Warning2} from 'iconsax-reactjs';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../../components/Badge/Badge';
+import {useCatalogueWords} from '../../../i18n/useCatalogueWords';
 import {useFormat} from '../../../i18n/useFormat';
 import {cataloguePaths} from '../../../routes/catalogue';
 import type {FacilityProps} from '../parts/props';
 import {Tile} from '../parts/Tile';
 import {UpkeepMenu} from '../parts/UpkeepMenu';
-import {useCatalogueWords} from '../parts/useCatalogueWords';
 import {PlanDialog} from './PlanDialog';
 
 function Availability({

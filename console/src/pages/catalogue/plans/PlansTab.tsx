@@ -1,13 +1,13 @@
 import {Ticket, Weight} from 'iconsax-reactjs';
 import {useTranslation} from 'react-i18next';
+import {ActivityPicture} from '../../../assets/ActivityPicture';
+import {DialogButton} from '../../../components/Dialog/DialogButton';
+import {TabIntro} from '../../../components/Tabs/TabIntro';
 import {useFormat} from '../../../i18n/useFormat';
 import {useMe} from '../../../utils/hooks/session';
 import {ActivityDialog} from '../activities/ActivityDialog';
-import {ActivityPicture} from '../parts/ActivityPicture';
-import {DialogButton} from '../parts/DialogButton';
 import {EmptyCard} from '../parts/EmptyCard';
 import type {FacilityProps} from '../parts/props';
-import {TabIntro} from '../parts/TabIntro';
 import {Tiles} from '../parts/Tile';
 import {useArchiveFilter} from '../parts/useArchiveFilter';
 import {PlanDialog} from './PlanDialog';

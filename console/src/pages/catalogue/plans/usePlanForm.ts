@@ -6,8 +6,8 @@ import type {
 import {isLive} from '@douz/domain/rules/catalogue/faults';
 import {useEffect} from 'react';
 import {useSchemaForm} from '../../../components/Form/useSchemaForm';
+import {OLDEST_AGE} from '../../../i18n/useCatalogueWords';
 import {typedNames} from '../parts/NameFields';
-import {OLDEST_AGE} from '../parts/useCatalogueWords';
 
 export type PlanForm = ReturnType<typeof usePlanForm>;
 

@@ -4,13 +4,13 @@ import {isRunning} from '@douz/domain/rules/promotions';
 import {Archive, Location, TicketDiscount} from 'iconsax-reactjs';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../../components/Badge/Badge';
+import {useCatalogueWords} from '../../../i18n/useCatalogueWords';
 import {useFormat} from '../../../i18n/useFormat';
 import {cataloguePaths} from '../../../routes/catalogue';
 import {useToday} from '../../../utils/hooks/clock';
 import {useMe} from '../../../utils/hooks/session';
 import {Tile} from '../parts/Tile';
 import {UpkeepMenu} from '../parts/UpkeepMenu';
-import {useCatalogueWords} from '../parts/useCatalogueWords';
 import {PromotionDialog} from './PromotionDialog';
 
 function Validity({promotion}: {promotion: ManagedPromotion}) {

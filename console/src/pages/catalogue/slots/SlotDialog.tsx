@@ -5,6 +5,7 @@ import type {
 } from '@douz/domain/contracts/managed-catalogue';
 import {readAmount} from '@douz/domain/text/decimal';
 import {useTranslation} from 'react-i18next';
+import {DialogButton} from '../../../components/Dialog/DialogButton';
 import {CheckboxGroupField} from '../../../components/Field/CheckboxGroupField';
 import {NumberField} from '../../../components/Field/NumberField';
 import {FormDialog} from '../../../components/Form/FormDialog';
@@ -12,7 +13,6 @@ import {Notice} from '../../../components/Notice/Notice';
 import {useFormat} from '../../../i18n/useFormat';
 import {cataloguePaths} from '../../../routes/catalogue';
 import {useAddSlots, useSaveDraft} from '../../../utils/hooks/catalogue';
-import {DialogButton} from '../parts/DialogButton';
 import {
   STANDING_GLYPHS,
   standingChange,

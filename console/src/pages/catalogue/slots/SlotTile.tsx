@@ -4,8 +4,8 @@ import {seatsLeft} from '@douz/domain/rules/slots';
 import clsx from 'clsx';
 import {Button} from 'react-aria-components';
 import {useTranslation} from 'react-i18next';
-import {FillBar} from '../../money/fill/FillBar';
-import {useCatalogueWords} from '../parts/useCatalogueWords';
+import {FillBar} from '../../../components/Bar/FillBar';
+import {useCatalogueWords} from '../../../i18n/useCatalogueWords';
 
 function remarkOn(slot: ManagedSlot) {
   if (slot.archived || slot.planIds.length === 0) {

@@ -7,8 +7,8 @@ import {useTranslation} from 'react-i18next';
 import {CheckboxGroupField} from '../../../components/Field/CheckboxGroupField';
 import {SelectField} from '../../../components/Field/SelectField';
 import {TimeField} from '../../../components/Field/TimeField';
+import {useCatalogueWords} from '../../../i18n/useCatalogueWords';
 import {useFormat} from '../../../i18n/useFormat';
-import {useCatalogueWords} from '../parts/useCatalogueWords';
 import type {SlotForm} from './useSlotForm';
 
 interface Props {

@@ -4,8 +4,8 @@ import {Add} from 'iconsax-reactjs';
 import {Button} from 'react-aria-components';
 import {useTranslation} from 'react-i18next';
 import {Icon} from '../../../components/Icon/Icon';
+import {useCatalogueWords} from '../../../i18n/useCatalogueWords';
 import {useFormat} from '../../../i18n/useFormat';
-import {useCatalogueWords} from '../parts/useCatalogueWords';
 import {SlotTile} from './SlotTile';
 import type {SlotErrand} from './useSlotForm';
 

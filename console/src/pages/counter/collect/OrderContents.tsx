@@ -3,9 +3,9 @@ import {groupDigits} from '@douz/domain/text/codes';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../../components/Badge/Badge';
 import {Card} from '../../../components/Card/Card';
+import {QuoteLines} from '../../../components/Sale/QuoteLines';
+import {PurchaseLine} from '../../../components/Subscription/PurchaseLine';
 import {useFormat} from '../../../i18n/useFormat';
-import {PurchaseLine} from '../sale/PurchaseLine';
-import {QuoteLines} from '../sale/QuoteLines';
 
 export function OrderContents({
   order,

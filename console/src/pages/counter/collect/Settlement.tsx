@@ -2,13 +2,13 @@ import type {CounterOrder} from '@douz/domain/contracts/counter';
 import {isUnpaid} from '@douz/domain/rules/orders';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button/Button';
+import {KeyHint} from '../../../components/Button/KeyHint';
 import {Card} from '../../../components/Card/Card';
 import {IconDisc} from '../../../components/Icon/IconDisc';
-import {KeyHint} from '../KeyHint';
-import {CashForm} from '../sale/CashForm';
-import {ChangeDue} from '../sale/ChangeDue';
-import {ReceiptButton} from '../sale/ReceiptButton';
-import {UnansweredNotice} from '../sale/UnansweredNotice';
+import {CashForm} from '../../../components/Sale/CashForm';
+import {ChangeDue} from '../../../components/Sale/ChangeDue';
+import {ReceiptButton} from '../../../components/Sale/ReceiptButton';
+import {UnansweredNotice} from '../../../components/Sale/UnansweredNotice';
 import type {Collection} from './useCollection';
 import {useOutcomeWords} from './useOutcomeWords';
 

@@ -1,11 +1,11 @@
 import {cashPaymentSchema} from '@douz/domain/contracts/counter';
 import {useEffect, useState} from 'react';
 import {useSchemaForm} from '../../../components/Form/useSchemaForm';
+import {useHandover} from '../../../navigation/handover';
 import {useFindOrder, useTakeCash} from '../../../utils/hooks/counter';
 import {useShortcuts} from '../../../utils/hooks/shortcuts';
 import {paymentCodeIn} from '../../../utils/scanner/layouts';
 import {useScanner} from '../../../utils/scanner/useScanner';
-import {useHandover} from '../handover';
 
 export type Collection = ReturnType<typeof useCollection>;
 

@@ -5,9 +5,9 @@ import clsx from 'clsx';
 import {useWatch} from 'react-hook-form';
 import {Icon} from '../../../components/Icon/Icon';
 import {Tick} from '../../../components/Icon/marks';
+import {useCatalogueWords} from '../../../i18n/useCatalogueWords';
 import {useFormat} from '../../../i18n/useFormat';
 import {useToday} from '../../../utils/hooks/clock';
-import {useCatalogueWords} from '../../catalogue/parts/useCatalogueWords';
 import type {RegistrationControl} from './useRegistrationForm';
 
 /** The plan's period and prices, with a tick on the one for the birth date typed. */

@@ -1,15 +1,15 @@
 import type {OnSiteRegistration} from '@douz/domain/contracts/counter';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {KeyHint} from '../../../components/Button/KeyHint';
 import {Card} from '../../../components/Card/Card';
 import {TextField} from '../../../components/Field/TextField';
 import {Form} from '../../../components/Form/Form';
 import {LeaveGuard} from '../../../components/Form/LeaveGuard';
 import {SubmitButton} from '../../../components/Form/SubmitButton';
+import {SaleDialog} from '../../../components/Sale/SaleDialog';
+import {PurchaseLine} from '../../../components/Subscription/PurchaseLine';
 import {usePriceSale, type PlanOnSale} from '../../../utils/hooks/counter';
-import {KeyHint} from '../KeyHint';
-import {PurchaseLine} from '../sale/PurchaseLine';
-import {SaleDialog} from '../sale/SaleDialog';
 import {Rates} from './Rates';
 import {RegistrationFields} from './RegistrationFields';
 import {useRegistrationForm} from './useRegistrationForm';

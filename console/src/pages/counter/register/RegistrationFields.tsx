@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {DateField} from '../../../components/Field/DateField';
 import {SelectField} from '../../../components/Field/SelectField';
 import {TextField} from '../../../components/Field/TextField';
+import {useCatalogueWords} from '../../../i18n/useCatalogueWords';
 import {useFormat} from '../../../i18n/useFormat';
 import type {PlanOnSale} from '../../../utils/hooks/counter';
-import {useCatalogueWords} from '../../catalogue/parts/useCatalogueWords';
 import {SlotsField} from './SlotsField';
 import type {RegistrationControl} from './useRegistrationForm';
 

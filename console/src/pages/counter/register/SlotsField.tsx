@@ -3,7 +3,7 @@ import {byWeekOrder, seatsLeft} from '@douz/domain/rules/slots';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {CheckboxGroupField} from '../../../components/Field/CheckboxGroupField';
-import {useWeekWords} from '../sale/useWeekWords';
+import {useWeekWords} from '../../../components/Sale/useWeekWords';
 import type {RegistrationControl} from './useRegistrationForm';
 
 export function SlotsField({

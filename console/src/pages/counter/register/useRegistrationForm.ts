@@ -6,7 +6,7 @@ import {useEffect} from 'react';
 import * as z from 'zod';
 import {blankAsNull} from '../../../components/Form/blankAsNull';
 import {useSchemaForm} from '../../../components/Form/useSchemaForm';
-import {useHandover} from '../handover';
+import {useHandover} from '../../../navigation/handover';
 
 const formSchema = onSiteRegistrationSchema.extend({
   planId: z.string('required'),

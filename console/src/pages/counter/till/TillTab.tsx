@@ -6,13 +6,13 @@ import {Card} from '../../../components/Card/Card';
 import {DateInput} from '../../../components/Field/DateInput';
 import {EmptyState} from '../../../components/State/EmptyState';
 import {QueryView} from '../../../components/State/QueryView';
+import {TakingsFigures} from '../../../components/Takings/TakingsFigures';
+import {VoucherTable} from '../../../components/Takings/VoucherTable';
 import {useFormat} from '../../../i18n/useFormat';
 import {useToday} from '../../../utils/hooks/clock';
 import {useTill} from '../../../utils/hooks/counter';
 import {useMe} from '../../../utils/hooks/session';
-import {TakingsFigures} from '../../money/takings/TakingsFigures';
 import {CashierTable} from './CashierTable';
-import {VoucherTable} from './VoucherTable';
 
 export function TillTab({facilityId}: {facilityId: string}) {
   const {t} = useTranslation();

@@ -2,8 +2,8 @@ import type {EntrantMatches} from '@douz/domain/contracts/gate';
 import {SearchStatus} from 'iconsax-reactjs';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../components/State/EmptyState';
+import {StandingBadge} from '../../../components/Subscription/StandingBadge';
 import {useFormat} from '../../../i18n/useFormat';
-import {StandingBadge} from '../../members/StandingBadge';
 import {FaceRow, type Choosing} from './FaceRow';
 
 export function EntrantList({

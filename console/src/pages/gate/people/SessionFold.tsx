@@ -8,14 +8,14 @@ import {
   Heading,
 } from 'react-aria-components';
 import {useTranslation} from 'react-i18next';
+import {ActivityPicture} from '../../../assets/ActivityPicture';
 import {Badge} from '../../../components/Badge/Badge';
 import {Icon} from '../../../components/Icon/Icon';
 import {ChevronDown} from '../../../components/Icon/marks';
 import {Captioned} from '../../../components/Table/Captioned';
+import {useCatalogueWords} from '../../../i18n/useCatalogueWords';
 import {useFormat} from '../../../i18n/useFormat';
 import {useNow, useZone} from '../../../utils/hooks/clock';
-import {ActivityPicture} from '../../catalogue/parts/ActivityPicture';
-import {useCatalogueWords} from '../../catalogue/parts/useCatalogueWords';
 
 /** Its children are mounted, and so fetched, only while it is open. */
 export function SessionFold({

@@ -2,12 +2,12 @@ import type {MemberRecord} from '@douz/domain/contracts/members';
 import type {Subscription} from '@douz/domain/contracts/subscriptions';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card/Card';
+import {useWeekWords} from '../../../components/Sale/useWeekWords';
+import {PurchaseLine} from '../../../components/Subscription/PurchaseLine';
+import {StandingBadge} from '../../../components/Subscription/StandingBadge';
+import {useCatalogueWords} from '../../../i18n/useCatalogueWords';
 import {useFormat} from '../../../i18n/useFormat';
 import {useMe} from '../../../utils/hooks/session';
-import {useCatalogueWords} from '../../catalogue/parts/useCatalogueWords';
-import {PurchaseLine} from '../../counter/sale/PurchaseLine';
-import {useWeekWords} from '../../counter/sale/useWeekWords';
-import {StandingBadge} from '../StandingBadge';
 import {NextSteps} from './NextSteps';
 import {SubscriptionMenu} from './SubscriptionMenu';
 

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card/Card';
 import {EmptyState} from '../../../components/State/EmptyState';
 import {Tabs} from '../../../components/Tabs/Tabs';
-import {VoucherTable} from '../../counter/till/VoucherTable';
+import {VoucherTable} from '../../../components/Takings/VoucherTable';
 import {HeldSubscription} from './HeldSubscription';
 import {VisitTable} from './VisitTable';
 

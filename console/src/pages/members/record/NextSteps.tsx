@@ -7,8 +7,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button/Button';
 import {useFormat} from '../../../i18n/useFormat';
+import {useGoToCounter} from '../../../navigation/handover';
 import {useToday} from '../../../utils/hooks/clock';
-import {useGoToCounter} from '../../counter/handover';
 import {RegisterAgainButton} from './RegisterAgainButton';
 import {RenewalDialog, type OpenRenewal} from './RenewalDialog';
 

@@ -3,7 +3,7 @@ import type {Subscription} from '@douz/domain/contracts/subscriptions';
 import {AddCircle} from 'iconsax-reactjs';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button/Button';
-import {useGoToCounter} from '../../counter/handover';
+import {useGoToCounter} from '../../../navigation/handover';
 
 interface Props {
   member: MemberRecord;

@@ -8,10 +8,10 @@ import {blankAsNull} from '../../../components/Form/blankAsNull';
 import {FormDialog} from '../../../components/Form/FormDialog';
 import {useSchemaForm} from '../../../components/Form/useSchemaForm';
 import {Notice} from '../../../components/Notice/Notice';
+import {SaleDialog} from '../../../components/Sale/SaleDialog';
+import {PurchaseLine} from '../../../components/Subscription/PurchaseLine';
+import {TermFacts} from '../../../components/Subscription/TermFacts';
 import {usePriceSale} from '../../../utils/hooks/counter';
-import {PurchaseLine} from '../../counter/sale/PurchaseLine';
-import {SaleDialog} from '../../counter/sale/SaleDialog';
-import {TermFacts} from '../../counter/sale/TermFacts';
 
 export type OpenRenewal = Extract<Renewal, {state: 'open'}>;
 

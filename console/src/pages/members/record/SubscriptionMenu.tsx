@@ -3,9 +3,9 @@ import {CloseCircle, Ticket} from 'iconsax-reactjs';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionMenu} from '../../../components/Menu/ActionMenu';
+import {useSlipPrinter} from '../../../components/Subscription/useSlipPrinter';
 import {useMe} from '../../../utils/hooks/session';
-import {useSlipPrinter} from '../../counter/sale/useSlipPrinter';
-import {CancelSubscriptionDialog} from '../../money/CancelSubscriptionDialog';
+import {CancelSubscriptionDialog} from '../refund/CancelSubscriptionDialog';
 
 export function SubscriptionMenu({subscription}: {subscription: Subscription}) {
   const {t} = useTranslation();

@@ -2,12 +2,12 @@ import type {MemberMatch} from '@douz/domain/contracts/members';
 import {ageOn} from '@douz/domain/rules/calendar';
 import {useTranslation} from 'react-i18next';
 import {Avatar} from '../../../components/Avatar/Avatar';
+import {StandingBadge} from '../../../components/Subscription/StandingBadge';
 import {Captioned} from '../../../components/Table/Captioned';
 import {DataTable} from '../../../components/Table/DataTable';
 import {useFormat} from '../../../i18n/useFormat';
 import {useToday} from '../../../utils/hooks/clock';
 import {useWorkplace} from '../../../utils/hooks/workplaces';
-import {StandingBadge} from '../StandingBadge';
 
 interface Props {
   members: readonly MemberMatch[];

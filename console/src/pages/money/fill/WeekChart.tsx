@@ -1,7 +1,7 @@
 import type {FillReport} from '@douz/domain/contracts/money';
 import {capitalised} from '@douz/domain/format/dates';
+import {FillBar} from '../../../components/Bar/FillBar';
 import {useFormat} from '../../../i18n/useFormat';
-import {FillBar} from './FillBar';
 
 /** The week's timetable, with a bar in each slot. */
 export function WeekChart({slots}: {slots: FillReport['bySlot']}) {

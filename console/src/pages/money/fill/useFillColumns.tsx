@@ -2,9 +2,9 @@ import type {Fill} from '@douz/domain/contracts/money';
 import {percentFilled} from '@douz/domain/rules/fill';
 import {seatsLeft} from '@douz/domain/rules/slots';
 import {useTranslation} from 'react-i18next';
+import {FillBar} from '../../../components/Bar/FillBar';
 import type {TableColumn} from '../../../components/Table/DataTable';
 import {useFormat} from '../../../i18n/useFormat';
-import {FillBar} from './FillBar';
 
 export function useFillColumns(): TableColumn<Fill>[] {
   const {t} = useTranslation();

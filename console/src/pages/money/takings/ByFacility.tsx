@@ -1,9 +1,9 @@
 import type {TakingsReport} from '@douz/domain/contracts/money';
 import type {Period} from '@douz/domain/rules/calendar';
 import {useTranslation} from 'react-i18next';
+import {ShareBar} from '../../../components/Bar/ShareBar';
 import {DataTable} from '../../../components/Table/DataTable';
 import {useFormat} from '../../../i18n/useFormat';
-import {ShareBar} from '../charts/ShareBar';
 import {ReportCard} from '../report/ReportCard';
 import {useFacilityColumn} from '../report/useFacilityColumn';
 import {useTakingsColumns} from './takings';

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card/Card';
 import {EmptyState} from '../../../components/State/EmptyState';
 import {QueryView} from '../../../components/State/QueryView';
+import {TakingsFigures} from '../../../components/Takings/TakingsFigures';
 import {useTakingsReport} from '../../../utils/hooks/money';
 import {useWorkplace} from '../../../utils/hooks/workplaces';
 import {PeriodPicker} from '../report/PeriodPicker';
@@ -10,7 +11,6 @@ import {usePeriod} from '../report/usePeriod';
 import {ByDay} from './ByDay';
 import {ByFacility} from './ByFacility';
 import {ByMethod} from './ByMethod';
-import {TakingsFigures} from './TakingsFigures';
 
 export function TakingsTab() {
   const {t} = useTranslation();

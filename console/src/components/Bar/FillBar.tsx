@@ -1,6 +1,6 @@
 import type {Fill} from '@douz/domain/contracts/money';
 import {percentFilled} from '@douz/domain/rules/fill';
-import {ShareBar} from '../charts/ShareBar';
+import {ShareBar} from './ShareBar';
 
 const NEARLY_FULL = 85;
 

@@ -1,9 +1,9 @@
 import type {Quote} from '@douz/domain/contracts/orders';
 import {useTranslation} from 'react-i18next';
-import {Avatar} from '../../../components/Avatar/Avatar';
-import {Facts} from '../../../components/Card/Facts';
-import {Captioned} from '../../../components/Table/Captioned';
-import {useFormat} from '../../../i18n/useFormat';
+import {useFormat} from '../../i18n/useFormat';
+import {Avatar} from '../Avatar/Avatar';
+import {Facts} from '../Card/Facts';
+import {Captioned} from '../Table/Captioned';
 
 /** Who is paid for, at what price, and what it comes to. */
 export function QuoteLines({quote}: {quote: Quote}) {

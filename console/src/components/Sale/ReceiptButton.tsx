@@ -1,9 +1,9 @@
 import {Printer} from 'iconsax-reactjs';
 import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button/Button';
-import {managementPaths} from '../../../routes/management';
-import {usePrintPdf} from '../../../utils/hooks/files';
+import {managementPaths} from '../../routes/management';
+import {usePrintPdf} from '../../utils/hooks/files';
+import {Button} from '../Button/Button';
 
 interface Props extends Pick<
   ComponentProps<typeof Button>,

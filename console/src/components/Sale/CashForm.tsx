@@ -3,13 +3,13 @@ import {changeFrom, likelyPayments, MOST_CHANGE} from '@douz/domain/rules/cash';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
-import {Chips} from '../../../components/Choice/Chips';
-import {AmountField} from '../../../components/Field/AmountField';
-import {Form} from '../../../components/Form/Form';
-import {SubmitButton} from '../../../components/Form/SubmitButton';
-import {useSchemaForm} from '../../../components/Form/useSchemaForm';
-import {useFormat} from '../../../i18n/useFormat';
-import {KeyHint} from '../KeyHint';
+import {useFormat} from '../../i18n/useFormat';
+import {KeyHint} from '../Button/KeyHint';
+import {Chips} from '../Choice/Chips';
+import {AmountField} from '../Field/AmountField';
+import {Form} from '../Form/Form';
+import {SubmitButton} from '../Form/SubmitButton';
+import {useSchemaForm} from '../Form/useSchemaForm';
 import {ChangeDue} from './ChangeDue';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type {Identity} from '@douz/domain/rules/people';
 import {useEffect, useState} from 'react';
 import {useLocation, useNavigate} from 'react-router';
-import {chooseFacility} from '../../store/preferences';
+import {chooseFacility} from '../store/preferences';
 
 /** What a member's page brings to the counter, so that it is not typed again. */
 interface Handover {

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Dialog} from '../../../components/Dialog/Dialog';
-import {useMakeSale, type PricedSale} from '../../../utils/hooks/counter';
+import {useMakeSale, type PricedSale} from '../../utils/hooks/counter';
+import {Dialog} from '../Dialog/Dialog';
 import {CashForm} from './CashForm';
 import {QuoteLines} from './QuoteLines';
 import {SaleMade} from './SaleMade';

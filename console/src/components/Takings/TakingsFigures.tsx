@@ -1,9 +1,9 @@
 import type {Takings} from '@douz/domain/contracts/money';
 import {ReceiptAdd, ReceiptMinus, Wallet2} from 'iconsax-reactjs';
 import {useTranslation} from 'react-i18next';
-import {Figure} from '../../../components/Card/Figure';
-import {Figures} from '../../../components/Card/Figures';
-import {useFormat} from '../../../i18n/useFormat';
+import {useFormat} from '../../i18n/useFormat';
+import {Figure} from '../Card/Figure';
+import {Figures} from '../Card/Figures';
 
 export function TakingsFigures({total}: {total: Takings}) {
   const {t} = useTranslation();

@@ -1,5 +1,5 @@
 import type {Hue} from '@douz/domain/look/colours';
-import {colourOf} from '../../../theme/colours';
+import {colourOf} from '../../theme/colours';
 
 /** Draws a figure that is also written beside it. */
 export function ShareBar({percent, hue}: {percent: number; hue: Hue}) {

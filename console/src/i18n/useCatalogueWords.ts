@@ -1,7 +1,7 @@
 import type {OpeningHours, PriceBand} from '@douz/domain/contracts/catalogue';
 import {capitalised} from '@douz/domain/format/dates';
 import {useTranslation} from 'react-i18next';
-import {useFormat} from '../../../i18n/useFormat';
+import {useFormat} from './useFormat';
 
 /** A band that reaches it reads "and over". */
 export const OLDEST_AGE = 120;

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {useFormat} from '../../../i18n/useFormat';
-import {toneStyle} from '../../../theme/colours';
+import {useFormat} from '../../i18n/useFormat';
+import {toneStyle} from '../../theme/colours';
 
 /** Below zero it is what the payer still owes; undefined before an amount is typed. */
 export function ChangeDue({change}: {change?: number}) {

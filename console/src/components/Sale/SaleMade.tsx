@@ -2,14 +2,14 @@ import type {OnSiteSale} from '@douz/domain/contracts/counter';
 import {Ticket} from 'iconsax-reactjs';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button/Button';
-import {Figure} from '../../../components/Card/Figure';
-import {useFormat} from '../../../i18n/useFormat';
-import {KeyHint} from '../KeyHint';
+import {useFormat} from '../../i18n/useFormat';
+import {Button} from '../Button/Button';
+import {KeyHint} from '../Button/KeyHint';
+import {Figure} from '../Card/Figure';
+import {TermFacts} from '../Subscription/TermFacts';
+import {useSlipPrinter} from '../Subscription/useSlipPrinter';
 import {ChangeDue} from './ChangeDue';
 import {ReceiptButton} from './ReceiptButton';
-import {TermFacts} from './TermFacts';
-import {useSlipPrinter} from './useSlipPrinter';
 
 interface Props {
   sale: OnSiteSale;

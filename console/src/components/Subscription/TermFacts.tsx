@@ -1,8 +1,8 @@
 import type {Subscription} from '@douz/domain/contracts/subscriptions';
 import {useTranslation} from 'react-i18next';
-import {Facts} from '../../../components/Card/Facts';
-import {useCatalogueWords} from '../../catalogue/parts/useCatalogueWords';
-import {useWeekWords} from './useWeekWords';
+import {useCatalogueWords} from '../../i18n/useCatalogueWords';
+import {Facts} from '../Card/Facts';
+import {useWeekWords} from '../Sale/useWeekWords';
 
 export function TermFacts({
   term,

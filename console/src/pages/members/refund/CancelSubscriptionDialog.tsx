@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {Dialog} from '../../components/Dialog/Dialog';
-import {FailureNotice} from '../../components/State/FailureNotice';
-import {Skeleton} from '../../components/State/Skeleton';
-import {useFormat} from '../../i18n/useFormat';
-import {useRefundOffer} from '../../utils/hooks/money';
-import {RefundDialog} from './refund/RefundDialog';
+import {Dialog} from '../../../components/Dialog/Dialog';
+import {FailureNotice} from '../../../components/State/FailureNotice';
+import {Skeleton} from '../../../components/State/Skeleton';
+import {useFormat} from '../../../i18n/useFormat';
+import {useRefundOffer} from '../../../utils/hooks/money';
+import {RefundDialog} from './RefundDialog';
 
 interface Props {
   subscription: {id: string; reference: string};

@@ -1,7 +1,7 @@
 import type {Subscription} from '@douz/domain/contracts/subscriptions';
 import {useTranslation} from 'react-i18next';
-import {Badge} from '../../components/Badge/Badge';
 import {useToday} from '../../utils/hooks/clock';
+import {Badge} from '../Badge/Badge';
 
 const TONES = {
   active: 'success',

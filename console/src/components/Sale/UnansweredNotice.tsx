@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {Notice} from '../../../components/Notice/Notice';
-import {hasCode} from '../../../services/http/ApiError';
+import {hasCode} from '../../services/http/ApiError';
+import {Notice} from '../Notice/Notice';
 
 /** Without an answer, the cashier cannot know whether the money was recorded. */
 export function UnansweredNotice({error}: {error: unknown}) {

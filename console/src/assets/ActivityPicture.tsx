@@ -3,7 +3,7 @@ import {
   THUMBNAIL_VIEW_BOX,
   thumbnailShapes,
 } from '@douz/domain/look/activities/looks';
-import {colourOf} from '../../../theme/colours';
+import {colourOf} from '../theme/colours';
 
 /** The picture that members see in the app. */
 export function ActivityPicture({

@@ -1,5 +1,5 @@
 import type {WeeklySlot} from '@douz/domain/contracts/catalogue';
-import {useCatalogueWords} from '../../catalogue/parts/useCatalogueWords';
+import {useCatalogueWords} from '../../i18n/useCatalogueWords';
 
 /** A phrase for each slot, or the one that says access is free. */
 export function useWeekWords() {

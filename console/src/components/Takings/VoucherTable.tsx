@@ -1,13 +1,13 @@
 import type {Voucher} from '@douz/domain/contracts/counter';
 import {Printer} from 'iconsax-reactjs';
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '../../../components/Button/IconButton';
-import {Captioned} from '../../../components/Table/Captioned';
-import {DataTable} from '../../../components/Table/DataTable';
-import {useFormat} from '../../../i18n/useFormat';
-import {managementPaths} from '../../../routes/management';
-import {useZone} from '../../../utils/hooks/clock';
-import {usePrintPdf} from '../../../utils/hooks/files';
+import {useFormat} from '../../i18n/useFormat';
+import {managementPaths} from '../../routes/management';
+import {useZone} from '../../utils/hooks/clock';
+import {usePrintPdf} from '../../utils/hooks/files';
+import {IconButton} from '../Button/IconButton';
+import {Captioned} from '../Table/Captioned';
+import {DataTable} from '../Table/DataTable';
 
 export function VoucherTable({vouchers}: {vouchers: readonly Voucher[]}) {
   const {t} = useTranslation();

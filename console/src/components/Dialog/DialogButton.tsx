@@ -1,6 +1,6 @@
 import {Add} from 'iconsax-reactjs';
 import {useState, type ComponentProps, type ReactNode} from 'react';
-import {Button} from '../../../components/Button/Button';
+import {Button} from '../Button/Button';
 
 export type DialogOpener = (onClose: () => void) => ReactNode;
 

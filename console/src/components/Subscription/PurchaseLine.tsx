@@ -1,7 +1,7 @@
 import type {Purchased} from '@douz/domain/contracts/catalogue';
-import {Captioned} from '../../../components/Table/Captioned';
-import {useFormat} from '../../../i18n/useFormat';
-import {ActivityPicture} from '../../catalogue/parts/ActivityPicture';
+import {ActivityPicture} from '../../assets/ActivityPicture';
+import {useFormat} from '../../i18n/useFormat';
+import {Captioned} from '../Table/Captioned';
 
 export function PurchaseLine({
   activity,

@@ -1,7 +1,7 @@
 import type {Subscription} from '@douz/domain/contracts/subscriptions';
 import {useTranslation} from 'react-i18next';
-import {Logo} from '../../../assets/Logo';
-import {useFormat} from '../../../i18n/useFormat';
+import {Logo} from '../../assets/Logo';
+import {useFormat} from '../../i18n/useFormat';
 import {TermFacts} from './TermFacts';
 import './slip.css';
 
