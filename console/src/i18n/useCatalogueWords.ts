@@ -1,4 +1,8 @@
-import type {OpeningHours, PriceBand} from '@douz/domain/contracts/catalogue';
+import type {
+  OpeningHours,
+  PriceBand,
+  Slot,
+} from '@douz/domain/contracts/catalogue';
 import {capitalised} from '@douz/domain/format/dates';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from './useFormat';
@@ -6,14 +10,29 @@ import {useFormat} from './useFormat';
 /** A band that reaches it reads "and over". */
 export const OLDEST_AGE = 120;
 
-/** The phrases that several of the catalogue's pages share. */
+type SlotTime = Pick<Slot, 'weekday' | 'start' | 'end'>;
+
+/** Phrases for slots, periods, plans and age bands. */
 export function useCatalogueWords() {
   const {t} = useTranslation();
   const format = useFormat();
   const times = (from: string, to: string) => format.ltr(`${from}–${to}`);
+  const day = (weekday: number) => capitalised(format.weekday(weekday));
+  const slot = ({weekday, start, end}: SlotTime) =>
+    `${day(weekday)} ${times(start, end)}`;
+  const rhythm = (count: number) =>
+    count === 0
+      ? t('catalogue.plans.freeAccess')
+      : t('catalogue.plans.weekly', {count});
+
   return {
     times,
-    day: (weekday: number) => capitalised(format.weekday(weekday)),
+    day,
+    slot,
+    rhythm,
+    /** A phrase for each slot, or the one that says access is free. */
+    week: (slots: readonly SlotTime[]) =>
+      slots.length > 0 ? slots.map(slot) : [rhythm(0)],
     days: (from: string, to: string) =>
       from === to
         ? format.date(from, 'long')
@@ -26,10 +45,6 @@ export function useCatalogueWords() {
         .filter(range => range.weekday === weekday)
         .map(({open, close}) => times(open, close)),
     duration: (count: number) => t('catalogue.plans.months', {count}),
-    rhythm: (count: number) =>
-      count === 0
-        ? t('catalogue.plans.freeAccess')
-        : t('catalogue.plans.weekly', {count}),
     ages: ({minAge, maxAge}: Omit<PriceBand, 'price'>) =>
       t(
         maxAge >= OLDEST_AGE

@@ -5,9 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {chooseFacility} from '../../store/preferences';
 import {useWorkplace, useWorkplaceOptions} from '../../utils/hooks/workplaces';
 import {ButtonLink} from '../Button/ButtonLink';
-import {Card} from '../Card/Card';
 import {Combo} from '../Choice/Combo';
-import {EmptyState} from '../State/EmptyState';
+import {EmptyCard} from '../State/EmptyCard';
 
 /** For work that happens at one facility. An administrator is asked which. */
 export function AtFacility({
@@ -23,26 +22,24 @@ export function AtFacility({
   }
   const need = options.length > 0 ? 'chooseFacility' : 'noFacility';
   return (
-    <Card>
-      <EmptyState
-        glyph={Buildings}
-        title={t(`frame.${need}.title`)}
-        message={t(`frame.${need}.message`)}>
-        {options.length > 0 ? (
-          <Combo
-            hideLabel
-            label={t('frame.chooseFacility.title')}
-            options={options}
-            value={null}
-            onChange={chooseFacility}
-            className="w-80"
-          />
-        ) : (
-          <ButtonLink href="/catalogue">
-            {t('frame.noFacility.action')}
-          </ButtonLink>
-        )}
-      </EmptyState>
-    </Card>
+    <EmptyCard
+      glyph={Buildings}
+      title={t(`frame.${need}.title`)}
+      message={t(`frame.${need}.message`)}>
+      {options.length > 0 ? (
+        <Combo
+          hideLabel
+          label={t('frame.chooseFacility.title')}
+          options={options}
+          value={null}
+          onChange={chooseFacility}
+          className="w-80"
+        />
+      ) : (
+        <ButtonLink href="/catalogue">
+          {t('frame.noFacility.action')}
+        </ButtonLink>
+      )}
+    </EmptyCard>
   );
 }

@@ -1,9 +1,8 @@
 import type {Quote} from '@douz/domain/contracts/orders';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../i18n/useFormat';
-import {Avatar} from '../Avatar/Avatar';
+import {Person} from '../Avatar/Person';
 import {Facts} from '../Card/Facts';
-import {Captioned} from '../Table/Captioned';
 
 /** Who is paid for, at what price, and what it comes to. */
 export function QuoteLines({quote}: {quote: Quote}) {
@@ -16,9 +15,8 @@ export function QuoteLines({quote}: {quote: Quote}) {
         {lines.map(
           ({beneficiaryId, fullName, age, renewedFromId, listPrice}) => (
             <li key={beneficiaryId} className="flex items-center gap-3">
-              <Avatar name={fullName} size={40} />
-              <Captioned
-                title={fullName}
+              <Person
+                name={fullName}
                 caption={list([
                   t('members.age', {count: age}),
                   ...(renewedFromId ? [t('counter.sale.renewal')] : []),

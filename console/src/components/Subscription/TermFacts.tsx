@@ -2,7 +2,6 @@ import type {Subscription} from '@douz/domain/contracts/subscriptions';
 import {useTranslation} from 'react-i18next';
 import {useCatalogueWords} from '../../i18n/useCatalogueWords';
 import {Facts} from '../Card/Facts';
-import {useWeekWords} from '../Sale/useWeekWords';
 
 export function TermFacts({
   term,
@@ -10,8 +9,7 @@ export function TermFacts({
   term: Pick<Subscription, 'startDate' | 'endDate' | 'slots'>;
 }) {
   const {t} = useTranslation();
-  const {days} = useCatalogueWords();
-  const week = useWeekWords();
+  const {days, week} = useCatalogueWords();
   return (
     <Facts
       facts={[

@@ -1,7 +1,7 @@
 import {forgottenPasswordSchema} from '@douz/domain/contracts/staff';
 import {useTranslation} from 'react-i18next';
 import {ButtonLink} from '../../components/Button/ButtonLink';
-import {TextField} from '../../components/Field/TextField';
+import {EmailField} from '../../components/Field/EmailField';
 import {Form} from '../../components/Form/Form';
 import {SubmitButton} from '../../components/Form/SubmitButton';
 import {useSchemaForm} from '../../components/Form/useSchemaForm';
@@ -23,13 +23,10 @@ export function ForgottenPasswordPage() {
         </Notice>
       ) : (
         <Form form={form} onSubmit={ask.mutateAsync}>
-          <TextField
+          <EmailField
             autoFocus
             control={form.control}
             name="email"
-            label={t('fields.email')}
-            type="email"
-            dir="ltr"
             autoComplete="username"
           />
           <SubmitButton className="min-h-12">

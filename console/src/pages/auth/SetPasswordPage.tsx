@@ -5,14 +5,13 @@ import {
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useLocation, useNavigate} from 'react-router';
-import {Avatar} from '../../components/Avatar/Avatar';
+import {Person} from '../../components/Avatar/Person';
 import {ButtonLink} from '../../components/Button/ButtonLink';
 import {PasswordField} from '../../components/Field/PasswordField';
 import {Form} from '../../components/Form/Form';
 import {SubmitButton} from '../../components/Form/SubmitButton';
 import {useSchemaForm} from '../../components/Form/useSchemaForm';
 import {QueryView} from '../../components/State/QueryView';
-import {Captioned} from '../../components/Table/Captioned';
 import {hasCode} from '../../services/http/ApiError';
 import {adoptLanguage} from '../../store/preferences';
 import {useChoosePassword, useLinkHolder} from '../../utils/hooks/session';
@@ -61,8 +60,7 @@ export function SetPasswordPage() {
         {({fullName, email}) => (
           <Form form={form} onSubmit={submit}>
             <div className="surface mb-5 flex items-center gap-3 p-3">
-              <Avatar name={fullName} />
-              <Captioned title={fullName} caption={email} />
+              <Person name={fullName} caption={email} />
             </div>
             <SavedUsername email={email} />
             <PasswordField

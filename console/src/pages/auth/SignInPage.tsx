@@ -1,8 +1,8 @@
 import {staffCredentialsSchema} from '@douz/domain/contracts/staff';
 import {useTranslation} from 'react-i18next';
 import {ButtonLink} from '../../components/Button/ButtonLink';
+import {EmailField} from '../../components/Field/EmailField';
 import {PasswordField} from '../../components/Field/PasswordField';
-import {TextField} from '../../components/Field/TextField';
 import {Form} from '../../components/Form/Form';
 import {SubmitButton} from '../../components/Form/SubmitButton';
 import {useSchemaForm} from '../../components/Form/useSchemaForm';
@@ -24,13 +24,10 @@ export function SignInPage() {
         <Notice tone="warning">{t('errors.unauthenticated')}</Notice>
       )}
       <Form form={form} onSubmit={signIn.mutateAsync}>
-        <TextField
+        <EmailField
           autoFocus
           control={form.control}
           name="email"
-          label={t('fields.email')}
-          type="email"
-          dir="ltr"
           autoComplete="username"
         />
         <PasswordField

@@ -7,6 +7,7 @@ import {rolesManagedBy} from '@douz/domain/rules/staff';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {ComboField} from '../../components/Field/ComboField';
+import {EmailField} from '../../components/Field/EmailField';
 import {SelectField} from '../../components/Field/SelectField';
 import {TextField} from '../../components/Field/TextField';
 import {FormDialog} from '../../components/Form/FormDialog';
@@ -69,12 +70,9 @@ export function ColleagueDialog({person, onClose}: Props) {
         name="fullName"
         label={t('fields.fullName')}
       />
-      <TextField
+      <EmailField
         control={control}
         name="email"
-        label={t('fields.email')}
-        type="email"
-        dir="ltr"
         isDisabled={person?.id === me.id}
       />
       <div className="grid gap-x-4 gap-y-1 sm:grid-cols-2">

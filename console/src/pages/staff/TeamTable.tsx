@@ -1,8 +1,7 @@
 import type {StaffMember} from '@douz/domain/contracts/staff';
 import {useTranslation} from 'react-i18next';
-import {Avatar} from '../../components/Avatar/Avatar';
+import {Person} from '../../components/Avatar/Person';
 import {Badge} from '../../components/Badge/Badge';
-import {Captioned} from '../../components/Table/Captioned';
 import {DataTable, type TableColumn} from '../../components/Table/DataTable';
 import {useWorkplaceOptions} from '../../utils/hooks/workplaces';
 import {ColleagueMenu, type Errand} from './ColleagueMenu';
@@ -19,12 +18,7 @@ interface Props {
 }
 
 function nameCell({fullName, email}: StaffMember) {
-  return (
-    <span className="flex items-center gap-3 py-1">
-      <Avatar name={fullName} size={40} />
-      <Captioned title={fullName} caption={email} />
-    </span>
-  );
+  return <Person name={fullName} caption={email} />;
 }
 
 export function TeamTable({people, onErrand}: Props) {

@@ -9,7 +9,7 @@ import {TabIntro} from '../../../components/Tabs/TabIntro';
 import {useFormat} from '../../../i18n/useFormat';
 import {cataloguePaths} from '../../../routes/catalogue';
 import {useManagedActivities} from '../../../utils/hooks/catalogue';
-import {EmptyCard} from '../parts/EmptyCard';
+import {NoneYet} from '../parts/NoneYet';
 import {Tile, Tiles} from '../parts/Tile';
 import {UpkeepMenu} from '../parts/UpkeepMenu';
 import {ActivityDialog} from './ActivityDialog';
@@ -57,7 +57,7 @@ export function ActivitiesTab() {
               ))}
             </Tiles>
           ) : (
-            <EmptyCard glyph={Weight} subject="activities" />
+            <NoneYet glyph={Weight} subject="activities" />
           )
         }
       </QueryView>

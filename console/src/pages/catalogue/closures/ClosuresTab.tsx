@@ -3,7 +3,7 @@ import {CalendarTick} from 'iconsax-reactjs';
 import {useTranslation} from 'react-i18next';
 import {DialogButton} from '../../../components/Dialog/DialogButton';
 import {TabIntro} from '../../../components/Tabs/TabIntro';
-import {EmptyCard} from '../parts/EmptyCard';
+import {NoneYet} from '../parts/NoneYet';
 import {Tiles} from '../parts/Tile';
 import {ClosureDialog} from './ClosureDialog';
 import {ClosureTile} from './ClosureTile';
@@ -28,7 +28,7 @@ export function ClosuresTab({facility}: {facility: ManagedFacility}) {
           ))}
         </Tiles>
       ) : (
-        <EmptyCard glyph={CalendarTick} subject="closures" />
+        <NoneYet glyph={CalendarTick} subject="closures" />
       )}
     </>
   );

@@ -30,14 +30,7 @@ export function HoursTab({facility}: {facility: ManagedFacility}) {
   const {form} = hours;
   const {isDirty} = useFormState({control: form.control});
   const outside = slotsOutside(hours.readable, facility.slots);
-  const names = [
-    ...new Set(
-      outside.map(
-        slot =>
-          `${format.weekday(slot.weekday)} ${words.times(slot.start, slot.end)}`,
-      ),
-    ),
-  ];
+  const names = [...new Set(outside.map(words.slot))];
 
   async function submit(values: WeeklyHours) {
     await save.mutateAsync(values);

@@ -6,7 +6,7 @@ import {TabIntro} from '../../../components/Tabs/TabIntro';
 import {useFormat} from '../../../i18n/useFormat';
 import {useMe} from '../../../utils/hooks/session';
 import {ActivityDialog} from '../activities/ActivityDialog';
-import {EmptyCard} from '../parts/EmptyCard';
+import {NoneYet} from '../parts/NoneYet';
 import type {FacilityProps} from '../parts/props';
 import {Tiles} from '../parts/Tile';
 import {useArchiveFilter} from '../parts/useArchiveFilter';
@@ -46,7 +46,7 @@ export function PlansTab(offer: FacilityProps) {
         </div>
       </TabIntro>
       {groups.length === 0 && (
-        <EmptyCard
+        <NoneYet
           glyph={hasActivities ? Ticket : Weight}
           subject={hasActivities ? 'plans' : 'activities'}
         />

@@ -4,7 +4,7 @@ import {DialogButton} from '../../../components/Dialog/DialogButton';
 import {QueryView} from '../../../components/State/QueryView';
 import {TabIntro} from '../../../components/Tabs/TabIntro';
 import {useManagedPromotions} from '../../../utils/hooks/catalogue';
-import {EmptyCard} from '../parts/EmptyCard';
+import {NoneYet} from '../parts/NoneYet';
 import {Tiles} from '../parts/Tile';
 import {useArchiveFilter} from '../parts/useArchiveFilter';
 import {PromotionDialog} from './PromotionDialog';
@@ -36,7 +36,7 @@ export function PromotionsTab({facilityId}: {facilityId?: string}) {
               ))}
             </Tiles>
           ) : (
-            <EmptyCard glyph={Gift} subject="promotions" />
+            <NoneYet glyph={Gift} subject="promotions" />
           )
         }
       </QueryView>

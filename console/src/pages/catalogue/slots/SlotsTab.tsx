@@ -8,7 +8,7 @@ import {Chips} from '../../../components/Choice/Chips';
 import {DialogButton} from '../../../components/Dialog/DialogButton';
 import {TabIntro} from '../../../components/Tabs/TabIntro';
 import {useFormat} from '../../../i18n/useFormat';
-import {EmptyCard} from '../parts/EmptyCard';
+import {NoneYet} from '../parts/NoneYet';
 import type {FacilityProps} from '../parts/props';
 import {useArchiveFilter} from '../parts/useArchiveFilter';
 import {SlotDialog} from './SlotDialog';
@@ -34,7 +34,7 @@ export function SlotsTab({facility, activities}: FacilityProps) {
   );
 
   if (!activity || facility.openingHours.length === 0) {
-    return <EmptyCard glyph={Calendar} subject="slots" />;
+    return <NoneYet glyph={Calendar} subject="slots" />;
   }
   return (
     <>

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card/Card';
 import {Form} from '../../../components/Form/Form';
 import {SubmitButton} from '../../../components/Form/SubmitButton';
-import {EmptyState} from '../../../components/State/EmptyState';
+import {EmptyCard} from '../../../components/State/EmptyCard';
 import {Skeleton} from '../../../components/State/Skeleton';
 import {CodeField} from './CodeField';
 import {LookupFailure} from './LookupFailure';
@@ -36,13 +36,11 @@ export function CollectTab() {
         </Form>
       </Card>
       {lookup.isIdle && (
-        <Card>
-          <EmptyState
-            glyph={ScanBarcode}
-            title={t('counter.collect.ready')}
-            message={t('counter.collect.readyHint')}
-          />
-        </Card>
+        <EmptyCard
+          glyph={ScanBarcode}
+          title={t('counter.collect.ready')}
+          message={t('counter.collect.readyHint')}
+        />
       )}
       {lookup.isPending && <Skeleton height={280} count={1} />}
       {lookup.isError && (

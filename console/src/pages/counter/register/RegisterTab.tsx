@@ -1,8 +1,7 @@
 import {Tag} from 'iconsax-reactjs';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../../components/Card/Card';
-import {EmptyState} from '../../../components/State/EmptyState';
+import {EmptyCard} from '../../../components/State/EmptyCard';
 import {QueryView} from '../../../components/State/QueryView';
 import {usePlansOnSale} from '../../../utils/hooks/counter';
 import {RegistrationDesk} from './RegistrationDesk';
@@ -21,13 +20,11 @@ export function RegisterTab({facilityId}: {facilityId: string}) {
             onDone={() => setServed(served + 1)}
           />
         ) : (
-          <Card>
-            <EmptyState
-              glyph={Tag}
-              title={t('counter.register.noPlans')}
-              message={t('counter.register.noPlansHint')}
-            />
-          </Card>
+          <EmptyCard
+            glyph={Tag}
+            title={t('counter.register.noPlans')}
+            message={t('counter.register.noPlansHint')}
+          />
         )
       }
     </QueryView>

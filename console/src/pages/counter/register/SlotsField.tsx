@@ -3,7 +3,7 @@ import {byWeekOrder, seatsLeft} from '@douz/domain/rules/slots';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {CheckboxGroupField} from '../../../components/Field/CheckboxGroupField';
-import {useWeekWords} from '../../../components/Sale/useWeekWords';
+import {useCatalogueWords} from '../../../i18n/useCatalogueWords';
 import type {RegistrationControl} from './useRegistrationForm';
 
 export function SlotsField({
@@ -14,14 +14,14 @@ export function SlotsField({
   plan: Plan;
 }) {
   const {t} = useTranslation();
-  const week = useWeekWords();
+  const words = useCatalogueWords();
   const chosen = useWatch({control, name: 'slotIds'}) ?? [];
   const isComplete = chosen.length >= plan.slotsPerWeek;
   const options = [...plan.slots].sort(byWeekOrder).map(slot => {
     const count = seatsLeft(slot);
     return {
       value: slot.id,
-      label: week([slot]).join(),
+      label: words.slot(slot),
       detail:
         count > 0
           ? t('counter.register.seatsLeft', {count})

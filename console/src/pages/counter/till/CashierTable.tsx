@@ -1,8 +1,7 @@
 import type {Till} from '@douz/domain/contracts/counter';
 import {useTranslation} from 'react-i18next';
-import {Avatar} from '../../../components/Avatar/Avatar';
+import {Person} from '../../../components/Avatar/Person';
 import {Card} from '../../../components/Card/Card';
-import {Captioned} from '../../../components/Table/Captioned';
 import {DataTable} from '../../../components/Table/DataTable';
 import {useFormat} from '../../../i18n/useFormat';
 
@@ -19,16 +18,13 @@ export function CashierTable({rows}: {rows: Till['byCashier']}) {
           {
             header: t('roles.cashier'),
             cell: ({cashier, receipts}) => (
-              <span className="flex items-center gap-3">
-                <Avatar name={cashier.fullName} size={40} />
-                <Captioned
-                  title={cashier.fullName}
-                  caption={t('money.takings.receiptCount', {
-                    count: receipts,
-                    number: number(receipts),
-                  })}
-                />
-              </span>
+              <Person
+                name={cashier.fullName}
+                caption={t('money.takings.receiptCount', {
+                  count: receipts,
+                  number: number(receipts),
+                })}
+              />
             ),
           },
           {

@@ -4,8 +4,9 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card/Card';
 import {DateInput} from '../../../components/Field/DateInput';
-import {EmptyState} from '../../../components/State/EmptyState';
+import {EmptyCard} from '../../../components/State/EmptyCard';
 import {QueryView} from '../../../components/State/QueryView';
+import {TabIntro} from '../../../components/Tabs/TabIntro';
 import {TakingsFigures} from '../../../components/Takings/TakingsFigures';
 import {VoucherTable} from '../../../components/Takings/VoucherTable';
 import {useFormat} from '../../../i18n/useFormat';
@@ -24,12 +25,10 @@ export function TillTab({facilityId}: {facilityId: string}) {
   const isOwn = useMe().role === 'cashier';
   return (
     <>
-      <div className="flex flex-wrap items-center justify-between gap-3">
-        <p className="text-ink-soft">
-          {t(isOwn ? 'counter.till.own' : 'counter.till.everyone', {
-            date: format.date(date, 'withWeekday'),
-          })}
-        </p>
+      <TabIntro
+        text={t(isOwn ? 'counter.till.own' : 'counter.till.everyone', {
+          date: format.date(date, 'withWeekday'),
+        })}>
         <DateInput
           hideLabel
           label={t('counter.till.day')}
@@ -37,18 +36,16 @@ export function TillTab({facilityId}: {facilityId: string}) {
           onChange={setTyped}
           className="w-52"
         />
-      </div>
+      </TabIntro>
       <QueryView query={till}>
         {({total, byCashier, vouchers}) =>
           vouchers.length === 0 ? (
-            <Card>
-              <EmptyState
-                glyph={Moneys}
-                tone="violet"
-                title={t('counter.till.empty')}
-                message={t('counter.till.emptyHint')}
-              />
-            </Card>
+            <EmptyCard
+              glyph={Moneys}
+              tone="violet"
+              title={t('counter.till.empty')}
+              message={t('counter.till.emptyHint')}
+            />
           ) : (
             <>
               <TakingsFigures total={total} />

@@ -1,10 +1,10 @@
-import {AddCircle, Key} from 'iconsax-reactjs';
-import {useState} from 'react';
+import {Key} from 'iconsax-reactjs';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button/Button';
 import {Card} from '../../../components/Card/Card';
+import {DialogButton} from '../../../components/Dialog/DialogButton';
 import {EmptyState} from '../../../components/State/EmptyState';
 import {QueryView} from '../../../components/State/QueryView';
+import {TabIntro} from '../../../components/Tabs/TabIntro';
 import {useGates} from '../../../utils/hooks/gate';
 import {GateTable} from './GateTable';
 import {NewGateDialog} from './NewGateDialog';
@@ -12,17 +12,13 @@ import {NewGateDialog} from './NewGateDialog';
 export function GatesTab({facilityId}: {facilityId: string}) {
   const {t} = useTranslation();
   const query = useGates(facilityId);
-  const [isAdding, setAdding] = useState(false);
   return (
     <>
-      <div className="flex flex-wrap items-center justify-between gap-3">
-        <p className="max-w-2xl flex-1 basis-64 font-normal text-ink-soft">
-          {t('gate.keys.intro')}
-        </p>
-        <Button glyph={AddCircle} onPress={() => setAdding(true)}>
-          {t('gate.keys.add')}
-        </Button>
-      </div>
+      <TabIntro text={t('gate.keys.intro')}>
+        <DialogButton label={t('gate.keys.add')}>
+          {close => <NewGateDialog facilityId={facilityId} onClose={close} />}
+        </DialogButton>
+      </TabIntro>
       <QueryView query={query}>
         {gates => (
           <Card>
@@ -38,12 +34,6 @@ export function GatesTab({facilityId}: {facilityId: string}) {
           </Card>
         )}
       </QueryView>
-      {isAdding && (
-        <NewGateDialog
-          facilityId={facilityId}
-          onClose={() => setAdding(false)}
-        />
-      )}
     </>
   );
 }

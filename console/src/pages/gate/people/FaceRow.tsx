@@ -2,8 +2,7 @@ import type {Face} from '@douz/domain/contracts/gate';
 import type {PropsWithChildren} from 'react';
 import {Button} from 'react-aria-components';
 import {useTranslation} from 'react-i18next';
-import {Avatar} from '../../../components/Avatar/Avatar';
-import {Captioned} from '../../../components/Table/Captioned';
+import {Person} from '../../../components/Avatar/Person';
 import {useFormat} from '../../../i18n/useFormat';
 
 export interface Choosing {
@@ -23,9 +22,9 @@ export function FaceRow({face, details = [], onChoose, children}: Props) {
       <Button
         onPress={() => onChoose(face)}
         className="focus-ring flex min-h-14 w-full items-center gap-3 rounded-2xl p-2 text-start -outline-offset-2 data-[hovered]:bg-quiet data-[pressed]:opacity-70">
-        <Avatar name={face.fullName} photoUrl={face.photoUrl} size={40} />
-        <Captioned
-          title={face.fullName}
+        <Person
+          name={face.fullName}
+          photoUrl={face.photoUrl}
           caption={list([t('members.age', {count: face.age}), ...details])}
         />
         <span className="ms-auto shrink-0">{children}</span>

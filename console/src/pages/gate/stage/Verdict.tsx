@@ -4,7 +4,6 @@ import {EARLY_ENTRY_MINUTES} from '@douz/domain/rules/sessions';
 import {wallClockAt} from '@douz/domain/rules/time';
 import {useTranslation} from 'react-i18next';
 import {Cross, Tick} from '../../../components/Icon/marks';
-import {useWeekWords} from '../../../components/Sale/useWeekWords';
 import {useCatalogueWords} from '../../../i18n/useCatalogueWords';
 import {useFormat} from '../../../i18n/useFormat';
 import {useZone} from '../../../utils/hooks/clock';
@@ -21,8 +20,7 @@ interface Props {
 export function Verdict({verdict, onOverride}: Props) {
   const {t} = useTranslation();
   const {name, list} = useFormat();
-  const {days} = useCatalogueWords();
-  const week = useWeekWords();
+  const {days, week} = useCatalogueWords();
   const zone = useZone();
   const {result, reason, entrant} = verdict;
   const time =

@@ -2,7 +2,6 @@ import type {MemberRecord} from '@douz/domain/contracts/members';
 import type {Subscription} from '@douz/domain/contracts/subscriptions';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card/Card';
-import {useWeekWords} from '../../../components/Sale/useWeekWords';
 import {PurchaseLine} from '../../../components/Subscription/PurchaseLine';
 import {StandingBadge} from '../../../components/Subscription/StandingBadge';
 import {useCatalogueWords} from '../../../i18n/useCatalogueWords';
@@ -20,8 +19,7 @@ export function HeldSubscription({
 }) {
   const {t} = useTranslation();
   const {amount, ltr, name, number} = useFormat();
-  const {days} = useCatalogueWords();
-  const week = useWeekWords();
+  const {days, week} = useCatalogueWords();
   const seesEveryFacility = useMe().role === 'admin';
   const {
     reference,

@@ -2,11 +2,10 @@ import type {Member} from '@douz/domain/contracts/members';
 import {ageOn} from '@douz/domain/rules/calendar';
 import {isSamePerson} from '@douz/domain/rules/people';
 import {Edit2} from 'iconsax-reactjs';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button/Button';
 import {Card} from '../../../components/Card/Card';
 import {Facts} from '../../../components/Card/Facts';
+import {DialogButton} from '../../../components/Dialog/DialogButton';
 import {Notice} from '../../../components/Notice/Notice';
 import {useFormat} from '../../../i18n/useFormat';
 import {useToday} from '../../../utils/hooks/clock';
@@ -17,7 +16,6 @@ export function IdentityCard({member}: {member: Member}) {
   const {t} = useTranslation();
   const {date, phone} = useFormat();
   const today = useToday();
-  const [isCorrecting, setCorrecting] = useState(false);
   const {birthDate, holder, onSite} = member;
   const facts = [
     {label: t('fields.birthDate'), value: date(birthDate)},
@@ -55,18 +53,12 @@ export function IdentityCard({member}: {member: Member}) {
           })}
         </Notice>
       )}
-      <Button
+      <DialogButton
         variant="outline"
         glyph={Edit2}
-        onPress={() => setCorrecting(true)}>
-        {t('members.correction.title')}
-      </Button>
-      {isCorrecting && (
-        <CorrectionDialog
-          member={member}
-          onClose={() => setCorrecting(false)}
-        />
-      )}
+        label={t('members.correction.title')}>
+        {close => <CorrectionDialog member={member} onClose={close} />}
+      </DialogButton>
     </Card>
   );
 }

@@ -2,9 +2,8 @@ import {SearchStatus} from 'iconsax-reactjs';
 import {useTranslation} from 'react-i18next';
 import {useParams} from 'react-router';
 import {ButtonLink} from '../../../components/Button/ButtonLink';
-import {Card} from '../../../components/Card/Card';
 import {Page} from '../../../components/Page/Page';
-import {EmptyState} from '../../../components/State/EmptyState';
+import {EmptyCard} from '../../../components/State/EmptyCard';
 import {QueryView} from '../../../components/State/QueryView';
 import {hasCode} from '../../../services/http/ApiError';
 import {useMember} from '../../../utils/hooks/members';
@@ -23,15 +22,13 @@ export function MemberPage() {
       title={data?.fullName ?? t('members.member')}
       actions={data && <RegisterAgainButton member={data} />}>
       {hasCode(error, 'not_found', 'invalid_input') ? (
-        <Card>
-          <EmptyState
-            glyph={SearchStatus}
-            tone="neutral"
-            title={t('members.missing')}
-            message={t('members.missingHint')}>
-            <ButtonLink href="/members">{t('members.search.start')}</ButtonLink>
-          </EmptyState>
-        </Card>
+        <EmptyCard
+          glyph={SearchStatus}
+          tone="neutral"
+          title={t('members.missing')}
+          message={t('members.missingHint')}>
+          <ButtonLink href="/members">{t('members.search.start')}</ButtonLink>
+        </EmptyCard>
       ) : (
         <QueryView query={query}>
           {member => (

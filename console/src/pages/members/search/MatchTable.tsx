@@ -1,7 +1,7 @@
 import type {MemberMatch} from '@douz/domain/contracts/members';
 import {ageOn} from '@douz/domain/rules/calendar';
 import {useTranslation} from 'react-i18next';
-import {Avatar} from '../../../components/Avatar/Avatar';
+import {Person} from '../../../components/Avatar/Person';
 import {StandingBadge} from '../../../components/Subscription/StandingBadge';
 import {Captioned} from '../../../components/Table/Captioned';
 import {DataTable} from '../../../components/Table/DataTable';
@@ -29,16 +29,14 @@ export function MatchTable({members, onOpen}: Props) {
         {
           header: t('members.member'),
           cell: ({fullName, photoUrl, birthDate}) => (
-            <span className="flex items-center gap-3">
-              <Avatar name={fullName} photoUrl={photoUrl} />
-              <Captioned
-                title={fullName}
-                caption={list([
-                  t('members.age', {count: ageOn(birthDate, today)}),
-                  date(birthDate),
-                ])}
-              />
-            </span>
+            <Person
+              name={fullName}
+              photoUrl={photoUrl}
+              caption={list([
+                t('members.age', {count: ageOn(birthDate, today)}),
+                date(birthDate),
+              ])}
+            />
           ),
         },
         {

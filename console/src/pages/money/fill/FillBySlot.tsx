@@ -1,8 +1,8 @@
 import type {FillReport} from '@douz/domain/contracts/money';
-import {capitalised} from '@douz/domain/format/dates';
 import {useTranslation} from 'react-i18next';
 import {Captioned} from '../../../components/Table/Captioned';
 import {DataTable, type TableColumn} from '../../../components/Table/DataTable';
+import {useCatalogueWords} from '../../../i18n/useCatalogueWords';
 import {useFormat} from '../../../i18n/useFormat';
 import {ReportCard} from '../report/ReportCard';
 import {useFillColumns} from './useFillColumns';
@@ -13,14 +13,15 @@ type Slot = FillReport['bySlot'][number];
 export function FillBySlot({rows}: {rows: Slot[]}) {
   const {t} = useTranslation();
   const format = useFormat();
+  const words = useCatalogueWords();
   const title = t('money.fill.bySlot');
   const columns: TableColumn<Slot>[] = [
     {
       header: t('money.fill.slot'),
-      cell: ({weekday, start, end, activityNames}) => (
+      cell: slot => (
         <Captioned
-          title={`${capitalised(format.weekday(weekday))} ${format.ltr(`${start}–${end}`)}`}
-          caption={format.name(activityNames)}
+          title={words.slot(slot)}
+          caption={format.name(slot.activityNames)}
         />
       ),
     },

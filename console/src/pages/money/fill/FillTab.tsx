@@ -3,10 +3,9 @@ import {seatsLeft} from '@douz/domain/rules/slots';
 import {Calendar, Graph, People, Ticket} from 'iconsax-reactjs';
 import {useTranslation} from 'react-i18next';
 import {ButtonLink} from '../../../components/Button/ButtonLink';
-import {Card} from '../../../components/Card/Card';
 import {Figure} from '../../../components/Card/Figure';
 import {Figures} from '../../../components/Card/Figures';
-import {EmptyState} from '../../../components/State/EmptyState';
+import {EmptyCard} from '../../../components/State/EmptyCard';
 import {QueryView} from '../../../components/State/QueryView';
 import {useFormat} from '../../../i18n/useFormat';
 import {useFillReport} from '../../../utils/hooks/money';
@@ -20,16 +19,14 @@ export function FillTab() {
     <QueryView query={useFillReport()}>
       {({total, byFacility, bySlot}) =>
         byFacility.length === 0 ? (
-          <Card>
-            <EmptyState
-              glyph={Calendar}
-              title={t('money.fill.empty.title')}
-              message={t('money.fill.empty.message')}>
-              <ButtonLink href="/catalogue">
-                {t('frame.noFacility.action')}
-              </ButtonLink>
-            </EmptyState>
-          </Card>
+          <EmptyCard
+            glyph={Calendar}
+            title={t('money.fill.empty.title')}
+            message={t('money.fill.empty.message')}>
+            <ButtonLink href="/catalogue">
+              {t('frame.noFacility.action')}
+            </ButtonLink>
+          </EmptyCard>
         ) : (
           <>
             <Figures>

@@ -1,19 +1,18 @@
 import type {FillReport} from '@douz/domain/contracts/money';
-import {capitalised} from '@douz/domain/format/dates';
 import {FillBar} from '../../../components/Bar/FillBar';
+import {useCatalogueWords} from '../../../i18n/useCatalogueWords';
 import {useFormat} from '../../../i18n/useFormat';
 
 /** The week's timetable, with a bar in each slot. */
 export function WeekChart({slots}: {slots: FillReport['bySlot']}) {
   const format = useFormat();
+  const words = useCatalogueWords();
   const weekdays = [...new Set(slots.map(slot => slot.weekday))];
   return (
     <div className="grid grid-cols-[repeat(auto-fit,minmax(7rem,1fr))] gap-x-2 gap-y-5">
       {weekdays.map(weekday => (
         <div key={weekday} className="flex max-w-64 flex-col gap-2">
-          <p className="px-1 font-semibold">
-            {capitalised(format.weekday(weekday))}
-          </p>
+          <p className="px-1 font-semibold">{words.day(weekday)}</p>
           {slots
             .filter(slot => slot.weekday === weekday)
             .map(slot => (

@@ -3,7 +3,7 @@ import {TickCircle} from 'iconsax-reactjs';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card/Card';
-import {EmptyState} from '../../../components/State/EmptyState';
+import {EmptyCard} from '../../../components/State/EmptyCard';
 import {QueryView} from '../../../components/State/QueryView';
 import {useStrayPayments} from '../../../utils/hooks/money';
 import {ReturnDialog} from './ReturnDialog';
@@ -18,14 +18,12 @@ export function ReturnsTab() {
       <QueryView query={strays}>
         {payments =>
           payments.length === 0 ? (
-            <Card>
-              <EmptyState
-                glyph={TickCircle}
-                tone="success"
-                title={t('money.returns.empty.title')}
-                message={t('money.returns.empty.message')}
-              />
-            </Card>
+            <EmptyCard
+              glyph={TickCircle}
+              tone="success"
+              title={t('money.returns.empty.title')}
+              message={t('money.returns.empty.message')}
+            />
           ) : (
             <Card title={t('money.returns.title')}>
               <p className="-mt-2 max-w-3xl font-normal text-ink-soft">

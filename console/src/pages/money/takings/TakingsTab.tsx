@@ -1,7 +1,6 @@
 import {Wallet2} from 'iconsax-reactjs';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../../components/Card/Card';
-import {EmptyState} from '../../../components/State/EmptyState';
+import {EmptyCard} from '../../../components/State/EmptyCard';
 import {QueryView} from '../../../components/State/QueryView';
 import {TakingsFigures} from '../../../components/Takings/TakingsFigures';
 import {useTakingsReport} from '../../../utils/hooks/money';
@@ -23,14 +22,12 @@ export function TakingsTab() {
       <QueryView query={takings}>
         {({total, byDay, byFacility, byTender}) =>
           byTender.length === 0 ? (
-            <Card>
-              <EmptyState
-                glyph={Wallet2}
-                tone="violet"
-                title={t('money.takings.empty')}
-                message={t('money.tryAnotherPeriod')}
-              />
-            </Card>
+            <EmptyCard
+              glyph={Wallet2}
+              tone="violet"
+              title={t('money.takings.empty')}
+              message={t('money.tryAnotherPeriod')}
+            />
           ) : (
             <>
               <TakingsFigures total={total} />

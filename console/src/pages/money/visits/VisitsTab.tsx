@@ -1,7 +1,6 @@
 import {People} from 'iconsax-reactjs';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../../components/Card/Card';
-import {EmptyState} from '../../../components/State/EmptyState';
+import {EmptyCard} from '../../../components/State/EmptyCard';
 import {QueryView} from '../../../components/State/QueryView';
 import {useVisitsReport} from '../../../utils/hooks/money';
 import {PeriodPicker} from '../report/PeriodPicker';
@@ -18,14 +17,12 @@ export function VisitsTab() {
       <QueryView query={visits}>
         {report =>
           report.total === 0 ? (
-            <Card>
-              <EmptyState
-                glyph={People}
-                tone="sky"
-                title={t('money.visits.empty')}
-                message={t('money.tryAnotherPeriod')}
-              />
-            </Card>
+            <EmptyCard
+              glyph={People}
+              tone="sky"
+              title={t('money.visits.empty')}
+              message={t('money.tryAnotherPeriod')}
+            />
           ) : (
             <ByHour period={period} report={report} />
           )
