@@ -6,6 +6,7 @@ import {
   planDurations,
   priceBandSchema,
 } from './catalogue';
+import {orNone} from './or-none';
 import {MOST_SLOTS_PER_WEEK} from './orders';
 import {lineSchema, phoneSchema, promoCodeSchema} from './typed';
 import {
@@ -34,15 +35,6 @@ function namesSchema(longest: number) {
     .pipe(lineSchema(longest).optional())
     .optional();
   return z.object({fr: lineSchema(longest), ar: translation, en: translation});
-}
-
-/** Null or empty text means none. */
-function orNone(schema: z.ZodString) {
-  return z
-    .string()
-    .nullish()
-    .transform(text => text?.trim() || null)
-    .pipe(schema.nullable());
 }
 
 export const activityDraftSchema = z.object({

@@ -1,17 +1,17 @@
 import type {Plan} from '@douz/domain/contracts/catalogue';
 import {onSiteRegistrationSchema} from '@douz/domain/contracts/counter';
+import {orNone} from '@douz/domain/contracts/or-none';
 import {phoneSchema, promoCodeSchema} from '@douz/domain/contracts/typed';
 import {readablePhone} from '@douz/domain/text/phone';
 import {useEffect} from 'react';
 import * as z from 'zod';
-import {blankAsNull} from '../../../components/Form/blankAsNull';
 import {useSchemaForm} from '../../../components/Form/useSchemaForm';
 import {useHandover} from '../../../navigation/handover';
 
 const formSchema = onSiteRegistrationSchema.extend({
   planId: z.string('required'),
-  phone: blankAsNull(phoneSchema),
-  promoCode: blankAsNull(promoCodeSchema),
+  phone: orNone(phoneSchema),
+  promoCode: orNone(promoCodeSchema),
 });
 
 export type RegistrationControl = ReturnType<

@@ -3,12 +3,12 @@ import {
   type Member,
   type MemberCorrection,
 } from '@douz/domain/contracts/members';
+import {orNone} from '@douz/domain/contracts/or-none';
 import {phoneSchema} from '@douz/domain/contracts/typed';
 import {readablePhone} from '@douz/domain/text/phone';
 import {useTranslation} from 'react-i18next';
 import {DateField} from '../../../components/Field/DateField';
 import {TextField} from '../../../components/Field/TextField';
-import {blankAsNull} from '../../../components/Form/blankAsNull';
 import {FormDialog} from '../../../components/Form/FormDialog';
 import {useSchemaForm} from '../../../components/Form/useSchemaForm';
 import {Notice} from '../../../components/Notice/Notice';
@@ -16,7 +16,7 @@ import {toast} from '../../../components/Toast/toast';
 import {useCorrectMember} from '../../../utils/hooks/members';
 
 const formSchema = memberCorrectionSchema.extend({
-  phone: blankAsNull(phoneSchema),
+  phone: orNone(phoneSchema),
 });
 
 export function CorrectionDialog({

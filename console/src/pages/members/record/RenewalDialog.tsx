@@ -1,10 +1,10 @@
 import {onSiteRenewalSchema} from '@douz/domain/contracts/counter';
 import type {Subscription} from '@douz/domain/contracts/subscriptions';
+import {orNone} from '@douz/domain/contracts/or-none';
 import {promoCodeSchema} from '@douz/domain/contracts/typed';
 import type {Renewal} from '@douz/domain/rules/renewal';
 import {useTranslation} from 'react-i18next';
 import {TextField} from '../../../components/Field/TextField';
-import {blankAsNull} from '../../../components/Form/blankAsNull';
 import {FormDialog} from '../../../components/Form/FormDialog';
 import {useSchemaForm} from '../../../components/Form/useSchemaForm';
 import {Notice} from '../../../components/Notice/Notice';
@@ -16,7 +16,7 @@ import {usePriceSale} from '../../../utils/hooks/counter';
 export type OpenRenewal = Extract<Renewal, {state: 'open'}>;
 
 const formSchema = onSiteRenewalSchema.extend({
-  promoCode: blankAsNull(promoCodeSchema),
+  promoCode: orNone(promoCodeSchema),
 });
 
 interface Props {
