@@ -1,4 +1,4 @@
-import {Add} from 'iconsax-reactjs';
+import {AddCircle} from 'iconsax-reactjs';
 import {useState, type ComponentProps, type ReactNode} from 'react';
 import {Button} from '../Button/Button';
 
@@ -17,7 +17,7 @@ export function DialogButton({label, children, ...look}: Props) {
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <Button glyph={Add} {...look} onPress={() => setOpen(true)}>
+      <Button glyph={AddCircle} {...look} onPress={() => setOpen(true)}>
         {label}
       </Button>
       {isOpen && children(() => setOpen(false))}

@@ -18,7 +18,7 @@ function reveal(element: HTMLElement | null): void {
 }
 
 export function Notice({
-  tone = 'neutral',
+  tone = 'sky',
   title,
   glyph,
   className,

@@ -23,7 +23,7 @@ export function Tabs({label, tabs}: Props) {
       className="flex min-w-0 flex-col gap-5">
       <TabList
         aria-label={label}
-        className="flex gap-2 overflow-x-auto shadow-[inset_0_-1px_var(--hairline)] [scrollbar-width:none]">
+        className="flex flex-wrap shadow-[inset_0_-1px_var(--hairline)] sm:gap-x-2">
         {tabs.map(tab => (
           <Tab
             key={tab.id}

@@ -15,7 +15,9 @@ export function FileCard({
         <h2 className="min-w-0 flex-1 basis-48 text-section">
           <bdi>{name}</bdi>
         </h2>
-        <div className="flex flex-wrap gap-2">{actions}</div>
+        <div className="flex flex-wrap gap-2 empty:hidden max-sm:w-full max-sm:*:grow">
+          {actions}
+        </div>
       </div>
       {children}
     </Card>

@@ -63,6 +63,7 @@ export function TeamCard({people, onErrand}: Props) {
       ) : (
         <EmptyState
           glyph={UserSearch}
+          tone="neutral"
           title={t('staff.empty.title')}
           message={t('staff.empty.message')}
         />

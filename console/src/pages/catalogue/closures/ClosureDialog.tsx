@@ -59,9 +59,7 @@ export function ClosureDialog({
         name="reasons"
         label={t('catalogue.closures.reason')}
       />
-      <Notice tone="sky" glyph={Sms}>
-        {t('catalogue.closures.willTell')}
-      </Notice>
+      <Notice glyph={Sms}>{t('catalogue.closures.willTell')}</Notice>
     </FormDialog>
   );
 }

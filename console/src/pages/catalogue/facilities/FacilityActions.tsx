@@ -19,7 +19,7 @@ export function FacilityActions({
   return (
     <>
       <DialogButton
-        variant="secondary"
+        variant="outline"
         glyph={Edit2}
         label={t('catalogue.facilities.edit')}>
         {close => <FacilityDialog facility={facility} onClose={close} />}

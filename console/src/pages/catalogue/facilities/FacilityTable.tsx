@@ -47,6 +47,7 @@ export function FacilityTable({facilities, action}: Props) {
       ) : (
         <EmptyState
           glyph={SearchNormal1}
+          tone="neutral"
           title={t('catalogue.facilities.noMatch.title')}
           message={t('catalogue.facilities.noMatch.message')}
         />

@@ -1,5 +1,5 @@
 import {MOST_RANGES_A_DAY} from '@douz/domain/contracts/catalogue-drafts';
-import {Add, Copy} from 'iconsax-reactjs';
+import {AddCircle, Copy} from 'iconsax-reactjs';
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../../components/Button/IconButton';
@@ -23,7 +23,7 @@ export function WeekdayHours({weekday, hours, children}: Props) {
   const time = {control: hours.form.control, hideLabel: true};
   const add = {
     label: t('catalogue.hours.addRange'),
-    glyph: Add,
+    glyph: AddCircle,
     onAction: () => hours.addRange(weekday),
   };
   const copy = {

@@ -1,7 +1,7 @@
 import {MOST_BANDS} from '@douz/domain/contracts/catalogue-drafts';
 import {bandFaults, gapsBetween} from '@douz/domain/rules/catalogue/offer';
 import clsx from 'clsx';
-import {Add, Trash} from 'iconsax-reactjs';
+import {AddCircle, Trash} from 'iconsax-reactjs';
 import {useFieldArray, useWatch} from 'react-hook-form';
 import {useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -95,7 +95,7 @@ export function BandsEditor({form: {control}}: {form: PlanForm}) {
       )}
       <Button
         variant="outline"
-        glyph={Add}
+        glyph={AddCircle}
         isDisabled={fields.length >= MOST_BANDS}
         onPress={addBand}
         className="self-start">

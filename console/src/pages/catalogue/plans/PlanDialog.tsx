@@ -56,9 +56,7 @@ export function PlanDialog({facility, activities, plan, onClose}: Props) {
       }
       onClose={onClose}>
       {plan?.sold && (
-        <Notice tone="sky" className="mb-3">
-          {t('catalogue.plans.sold')}
-        </Notice>
+        <Notice className="mb-3">{t('catalogue.plans.sold')}</Notice>
       )}
       <NameFields
         autoFocus

@@ -53,9 +53,7 @@ export function SlotDialog({facility, activity, onClose, ...errand}: Props) {
       }
       onClose={onClose}>
       {slot?.sold && (
-        <Notice tone="sky" className="mb-3">
-          {t('catalogue.slots.sold')}
-        </Notice>
+        <Notice className="mb-3">{t('catalogue.slots.sold')}</Notice>
       )}
       <SlotTimes form={form} facility={facility} slot={slot} />
       <NumberField

@@ -23,7 +23,7 @@ export function RegisterAgainButton({member, like}: Props) {
   return (
     facility && (
       <Button
-        variant={like ? 'primary' : 'secondary'}
+        variant={like ? 'primary' : 'outline'}
         glyph={AddCircle}
         onPress={() => goToCounter(facility.id, handover)}>
         {t(like ? 'counter.renew.startToday' : 'members.newRegistration')}

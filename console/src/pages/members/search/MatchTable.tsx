@@ -40,7 +40,7 @@ export function MatchTable({members, onOpen}: Props) {
           ),
         },
         {
-          header: t('fields.phone'),
+          header: t('members.identity.phone'),
           cell({holder, onSite}) {
             const number = holder?.phone ?? onSite?.phone;
             return number ? (
