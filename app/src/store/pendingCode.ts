@@ -11,7 +11,7 @@ export interface SentCode extends Challenge {
 }
 
 export interface PendingCode extends SentCode {
-  purpose: 'signUp' | 'signIn' | 'reset';
+  purpose: 'signUp' | 'signIn' | 'reset' | 'contact';
 }
 
 interface State {

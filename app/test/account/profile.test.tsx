@@ -41,6 +41,23 @@ test('the e-mail changes only once its code is entered', async () => {
   expect(await shown('tazi@example.ma')).toBeOnTheScreen();
 });
 
+test('a code for a new contact is still asked for after the app is killed', async () => {
+  const app = await appOnProfile();
+  await press('Contact details');
+  await press(/Change e-mail/);
+  await type('New e-mail', 'tazi@example.ma');
+  await type('Password', nadia.password);
+  await press('Send the code');
+  await shown(/We sent a code/);
+
+  await app.restart();
+  await typeLastCode(app);
+  expect(await shown('tazi@example.ma')).toBeOnTheScreen();
+  await app.restart();
+  expect(await tabBar()).toBeOnTheScreen();
+  expect(screen.queryByLabelText('6-digit code')).toBeNull();
+});
+
 test('the phone number is confirmed by SMS', async () => {
   const app = await appOnProfile();
   await press('Contact details');

@@ -15,6 +15,7 @@ import {HomeTab} from '../../screens/home/HomeTab';
 import {ProfileTab} from '../../screens/profile/ProfileTab';
 import {RegistrationsTab} from '../../screens/registrations/RegistrationsTab';
 import {useResumePayment} from '../../utils/hooks/payment';
+import {useResumeCode} from '../codeScreens';
 import {FloatingTabs} from './FloatingTabs';
 import type {TabParams} from './params';
 
@@ -39,6 +40,7 @@ const drawBar = (props: BottomTabBarProps) => <FloatingTabs {...props} />;
 export function Tabs() {
   const {t} = useTranslation();
   useResumePayment();
+  useResumeCode();
   return (
     <Tab.Navigator
       tabBar={drawBar}

@@ -8,12 +8,12 @@ import {keyboards} from '../../components/Field/keyboards';
 import {TextField} from '../../components/Field/TextField';
 import {SubmitButton} from '../../components/Form/SubmitButton';
 import {useSubmission} from '../../components/Form/useSubmission';
+import {useOpenCodeScreen} from '../../navigation/codeScreens';
 import type {ScreenProps} from '../../navigation/params';
 import {justSent} from '../../store/pendingCode';
 import {useRequestCode} from '../../utils/hooks/auth';
 import {useHasSms} from '../../utils/hooks/channels';
 import {AuthFrame} from './AuthFrame';
-import {useOpenCodeScreen} from './pendingCode';
 
 const emailRequestSchema = codeRequestSchema.extend({identifier: emailSchema});
 

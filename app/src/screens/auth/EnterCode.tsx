@@ -5,13 +5,13 @@ import {ResendCode} from '../../components/Form/ResendCode';
 import {SubmitButton} from '../../components/Form/SubmitButton';
 import {useCodeForm} from '../../components/Form/useCodeForm';
 import {useFormat} from '../../i18n/useFormat';
+import {useKeepPending} from '../../navigation/codeScreens';
 import type {ScreenProps} from '../../navigation/params';
 import {forgetPendingCode, usePendingCode} from '../../store/pendingCode';
 import {useCheckPassword} from '../../utils/hooks/account';
 import {useVerifyCode} from '../../utils/hooks/auth';
 import {rememberPassword} from '../../utils/lock/rememberPassword';
 import {AuthFrame} from './AuthFrame';
-import {useKeepPending} from './pendingCode';
 
 export function EnterCode({route, navigation}: ScreenProps<'EnterCode'>) {
   const pending = route.params;

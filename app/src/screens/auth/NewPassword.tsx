@@ -8,12 +8,12 @@ import {ResendCode} from '../../components/Form/ResendCode';
 import {SubmitButton} from '../../components/Form/SubmitButton';
 import {useSubmission} from '../../components/Form/useSubmission';
 import {useFormat} from '../../i18n/useFormat';
+import {useKeepPending} from '../../navigation/codeScreens';
 import type {ScreenProps} from '../../navigation/params';
 import {forgetPendingCode} from '../../store/pendingCode';
 import {useResetPassword} from '../../utils/hooks/auth';
 import {rememberPassword} from '../../utils/lock/rememberPassword';
 import {AuthFrame} from './AuthFrame';
-import {useKeepPending} from './pendingCode';
 
 const typedSchema = passwordResetSchema.omit({challengeId: true});
 

@@ -12,11 +12,11 @@ import {useSubmission} from '../../components/Form/useSubmission';
 import {LeaveGuard} from '../../components/Screen/LeaveGuard';
 import {Text} from '../../components/Text/Text';
 import {useLanguage} from '../../i18n/useLanguage';
+import {useOpenCodeScreen} from '../../navigation/codeScreens';
 import {justSent, usePendingCode} from '../../store/pendingCode';
 import {useSignUp} from '../../utils/hooks/auth';
 import {AuthFrame} from './AuthFrame';
 import {LegalLinks} from './LegalLinks';
-import {useOpenCodeScreen} from './pendingCode';
 
 export function SignUp() {
   const {t} = useTranslation();

@@ -6,11 +6,11 @@ import {Button} from '../../components/Button/Button';
 import {Notice} from '../../components/Notice/Notice';
 import {ScrollScreen} from '../../components/Screen/ScrollScreen';
 import {Text} from '../../components/Text/Text';
+import {useResumeCode} from '../../navigation/codeScreens';
 import type {ScreenProps} from '../../navigation/params';
 import {useSession} from '../../store/session';
 import {Dawn} from './Dawn';
 import {LanguageSwitch} from './LanguageSwitch';
-import {useResumeCode} from './pendingCode';
 
 export function Welcome({navigation}: ScreenProps<'Welcome'>) {
   const {t} = useTranslation();

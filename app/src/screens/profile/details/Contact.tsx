@@ -1,7 +1,6 @@
 import {contactChangeSchema} from '@douz/domain/contracts/account';
 import {emailSchema, phoneSchema} from '@douz/domain/contracts/typed';
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {keyboards} from '../../../components/Field/keyboards';
@@ -12,10 +11,10 @@ import {useSubmission} from '../../../components/Form/useSubmission';
 import {LeaveGuard} from '../../../components/Screen/LeaveGuard';
 import {ScrollScreen} from '../../../components/Screen/ScrollScreen';
 import {Text} from '../../../components/Text/Text';
+import {useOpenCodeScreen} from '../../../navigation/codeScreens';
 import type {ScreenProps} from '../../../navigation/params';
-import {justSent, type SentCode} from '../../../store/pendingCode';
+import {justSent} from '../../../store/pendingCode';
 import {useChangeContact} from '../../../utils/hooks/account';
-import {ContactCode} from './ContactCode';
 
 const CHANNELS = {
   email: {
@@ -34,7 +33,7 @@ export function Contact({route}: ScreenProps<'Contact'>) {
   const {schema, keyboard} = CHANNELS[channel];
   const {t} = useTranslation();
   const changeContact = useChangeContact();
-  const [sent, setSent] = useState<SentCode>();
+  const openCodeScreen = useOpenCodeScreen();
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: {identifier, password: ''},
@@ -43,7 +42,10 @@ export function Contact({route}: ScreenProps<'Contact'>) {
     form,
     async change => {
       const challenge = await changeContact.mutateAsync(change);
-      setSent(justSent(challenge, change.identifier));
+      openCodeScreen({
+        purpose: 'contact',
+        ...justSent(challenge, change.identifier),
+      });
     },
     {
       wrong_password: 'password',
@@ -52,15 +54,6 @@ export function Contact({route}: ScreenProps<'Contact'>) {
     },
   );
 
-  if (sent) {
-    return (
-      <ContactCode
-        sent={sent}
-        onResent={setSent}
-        onBack={() => setSent(undefined)}
-      />
-    );
-  }
   return (
     <ScrollScreen
       title={t(`profile.contact.${channel}.title`)}
@@ -83,7 +76,7 @@ export function Contact({route}: ScreenProps<'Contact'>) {
         returnKeyType="send"
         onSubmitEditing={submission.submit}
       />
-      <LeaveGuard when={form.formState.isDirty} />
+      <LeaveGuard when={submission.hasUnsaved} />
     </ScrollScreen>
   );
 }

@@ -5,37 +5,31 @@ import {ResendCode} from '../../../components/Form/ResendCode';
 import {SubmitButton} from '../../../components/Form/SubmitButton';
 import {useCodeForm} from '../../../components/Form/useCodeForm';
 import {ScrollScreen} from '../../../components/Screen/ScrollScreen';
-import {useHardwareBack} from '../../../components/Screen/useHardwareBack';
 import {Text} from '../../../components/Text/Text';
 import {toast} from '../../../components/Toast/toast';
 import {useFormat} from '../../../i18n/useFormat';
-import type {SentCode} from '../../../store/pendingCode';
-import {useGoBack} from '../../../navigation/useGoBack';
+import {useKeepPending} from '../../../navigation/codeScreens';
+import type {ScreenProps} from '../../../navigation/params';
 import {useVerifyContact} from '../../../utils/hooks/account';
 
-interface Props {
-  sent: SentCode;
-  onResent: (sent: SentCode) => void;
-  onBack: () => void;
-}
-
-export function ContactCode({sent, onResent, onBack}: Props) {
+export function ContactCode({route, navigation}: ScreenProps<'ContactCode'>) {
+  const sent = route.params;
   const channel = channelOf(sent.contact);
   const {t} = useTranslation();
   const format = useFormat();
-  const goBack = useGoBack();
   const verify = useVerifyContact();
-  useHardwareBack(true, onBack);
+  useKeepPending(sent);
   const {form, submission} = useCodeForm(sent, async answer => {
     await verify.mutateAsync(answer);
     toast.success(t(`profile.contact.${channel}.done`));
-    goBack();
+    if (navigation.isFocused()) {
+      navigation.popTo('Details');
+    }
   });
 
   return (
     <ScrollScreen
       title={t(`profile.contact.${channel}.title`)}
-      onBack={onBack}
       footer={
         <SubmitButton submission={submission} label={t('auth.code.confirm')} />
       }>
@@ -51,7 +45,7 @@ export function ContactCode({sent, onResent, onBack}: Props) {
       <ResendCode
         sent={sent}
         onResent={again => {
-          onResent(again);
+          navigation.setParams(again);
           form.reset();
         }}
       />

@@ -1,21 +1,26 @@
 import {CODE_LIFETIME} from '@douz/domain/rules/sign-in';
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useEffect} from 'react';
-import {serverNow} from '../../store/clock';
+import {serverNow} from '../store/clock';
 import {
   forgetPendingCode,
   usePendingCode,
   type PendingCode,
-} from '../../store/pendingCode';
+} from '../store/pendingCode';
+import {useSignedIn} from '../store/session';
+
+const SCREENS = {
+  signUp: 'EnterCode',
+  signIn: 'EnterCode',
+  reset: 'NewPassword',
+  contact: 'ContactCode',
+} as const;
 
 export function useOpenCodeScreen() {
   const navigation = useNavigation();
   return useCallback(
     (pending: PendingCode) =>
-      navigation.navigate(
-        pending.purpose === 'reset' ? 'NewPassword' : 'EnterCode',
-        pending,
-      ),
+      navigation.navigate(SCREENS[pending.purpose], pending),
     [navigation],
   );
 }
@@ -32,12 +37,14 @@ export function useKeepPending(pending: PendingCode): void {
 /** Goes back to the code screen that was open when the app was ended. */
 export function useResumeCode(): void {
   const openCodeScreen = useOpenCodeScreen();
+  const isSignedIn = useSignedIn();
   useEffect(() => {
     const {pending} = usePendingCode.getState();
-    if (pending && serverNow() < pending.sentAt + CODE_LIFETIME) {
+    const hasScreen = (pending?.purpose === 'contact') === isSignedIn;
+    if (pending && hasScreen && serverNow() < pending.sentAt + CODE_LIFETIME) {
       openCodeScreen(pending);
     } else {
       forgetPendingCode();
     }
-  }, [openCodeScreen]);
+  }, [isSignedIn, openCodeScreen]);
 }
