@@ -1,6 +1,7 @@
 import {render, screen} from '@testing-library/react-native';
 import {Text} from '../src/components/Text/Text';
 import {LanguageContext} from '../src/i18n/useLanguage';
+import {runOn} from './device/platform';
 
 function draw(language, text) {
   render(
@@ -29,4 +30,16 @@ test.each([
   ['fr', 'سارة العلوي', 'rtl'],
 ])('in %s, "%s" runs %s', (language, text, writingDirection) => {
   expect(draw(language, text)).toHaveStyle({writingDirection});
+});
+
+describe('on Android, where the first letter sets the direction', () => {
+  runOn('android');
+
+  test.each([
+    ['ar', 'Adam وYasmine', '\u200f'],
+    ['fr', 'سارة et Adam', '\u200e'],
+    ['ar', 'Sara Alaoui', ''],
+  ])('in %s, "%s" is marked to run the right way', (language, text, mark) => {
+    expect(draw(language, text)).toHaveTextContent(mark + text);
+  });
 });

@@ -1,7 +1,7 @@
 import type {ColourRole} from '@douz/domain/look/colours';
 import {clsx} from 'clsx';
-import {Text as NativeText, type TextProps} from 'react-native';
-import {directionOfText} from '../../i18n/scripts';
+import {Platform, Text as NativeText, type TextProps} from 'react-native';
+import {directionOfText, withOpeningMark} from '../../i18n/scripts';
 import {useLanguage} from '../../i18n/useLanguage';
 import {
   typeStyle,
@@ -45,6 +45,11 @@ export function Text({
     typeof children === 'string'
       ? directionOfText(children, direction)
       : direction;
+  // Android ignores `writingDirection`, and a sentence may open with a name.
+  const words =
+    Platform.OS === 'android' && typeof children === 'string'
+      ? withOpeningMark(children, direction)
+      : children;
   return (
     <NativeText
       role={isHeading ? 'heading' : undefined}
@@ -56,7 +61,7 @@ export function Text({
         style,
       ]}
       {...text}>
-      {isRtl ? children : withArabicRuns(children, weight)}
+      {isRtl ? words : withArabicRuns(words, weight)}
     </NativeText>
   );
 }

@@ -1,10 +1,9 @@
 import {Children, type ReactNode} from 'react';
 import {Text} from 'react-native';
-import {ARABIC_RUN, hasArabic} from '../../i18n/scripts';
+import {ARABIC_RUN, DIRECTION_MARKS, hasArabic} from '../../i18n/scripts';
 import {fontFamilyOf, type Weight} from '../../theme/typography';
 
 const OPENS_WITH_NUMBER = /^[^a-z]*\d/i;
-const LEFT_TO_RIGHT_MARK = '\u200e';
 
 /** Poppins has no Arabic, so a name in that script gets its own face. */
 export function withArabicRuns(children: ReactNode, weight: Weight): ReactNode {
@@ -23,7 +22,7 @@ export function withArabicRuns(children: ReactNode, weight: Weight): ReactNode {
       }
       // Unmarked, a number after an Arabic name would jump in front of it.
       return place > 0 && OPENS_WITH_NUMBER.test(run)
-        ? LEFT_TO_RIGHT_MARK + run
+        ? DIRECTION_MARKS.ltr + run
         : run;
     });
   });
