@@ -49,6 +49,8 @@ export function Button({
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       onPress={press}
+      // Android would fade the label and its ground one by one, into each other.
+      needsOffscreenAlphaCompositing
       className={clsx(
         'flex-row items-center justify-center gap-2 rounded-full py-2',
         compact ? 'min-h-11' : 'min-h-[52px]',

@@ -62,7 +62,7 @@ export function CodeField<Values extends FieldValues, Output>({
             </View>
           ))}
         </View>
-        {/* iOS sends no touch to a view that is wholly transparent. */}
+        {/* iOS sends no touch to an invisible view, and Android has no transparent ink. */}
         <TextInput
           ref={field.ref}
           autoFocus
@@ -75,7 +75,7 @@ export function CodeField<Values extends FieldValues, Output>({
           onChangeText={take}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          className="absolute inset-0 text-transparent opacity-5 web:opacity-0"
+          className="absolute inset-0 opacity-[0.02] text-[1px] web:opacity-0"
         />
       </Directed>
     </FieldFrame>

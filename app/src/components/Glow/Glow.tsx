@@ -1,4 +1,5 @@
 import {hues, type Hue} from '@douz/domain/look/colours';
+import {clsx} from 'clsx';
 import {useId} from 'react';
 import {View} from 'react-native';
 import Svg, {Defs, Ellipse, RadialGradient, Stop} from 'react-native-svg';
@@ -35,9 +36,17 @@ export function Glow({
   const {isRtl} = useLanguage();
   const peak = useTheme().scheme === 'dark' ? strength * 0.7 : strength;
   const [fromStart, fromTop] = CENTRES[corner];
+  // Android keeps a bitmap of each drawing, so this one is no taller than its light.
+  const height = size * 0.48;
 
   return (
-    <View aria-hidden className="pointer-events-none absolute inset-0">
+    <View
+      aria-hidden
+      className={clsx(
+        'pointer-events-none absolute inset-x-0 max-h-full',
+        fromTop === 0 ? 'top-0' : 'bottom-0',
+      )}
+      style={{height}}>
       <Svg width="100%" height="100%">
         <Defs>
           <RadialGradient id={id}>
@@ -55,7 +64,7 @@ export function Glow({
           cx={`${isRtl ? 100 - fromStart : fromStart}%`}
           cy={`${fromTop}%`}
           rx={size * 0.56}
-          ry={size * 0.48}
+          ry={height}
           fill={`url(#${id})`}
         />
       </Svg>
