@@ -2,7 +2,7 @@ import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import {IconButton} from '../Button/IconButton';
 import {Backward, Forward} from '../Icon/marks';
-import {Text} from '../Text/Text';
+import {LiveText} from '../Text/LiveText';
 
 /** -1 goes back and 1 goes on, whichever way the language reads. */
 export type Turn = -1 | 1;
@@ -31,9 +31,7 @@ export function PagerBar({
         onPress={() => onTurn(-1)}
       />
       <View className="flex-1 gap-1.5">
-        <Text variant="title" centred aria-live="polite">
-          {label}
-        </Text>
+        <LiveText>{label}</LiveText>
         {children}
       </View>
       <IconButton

@@ -1,5 +1,5 @@
 import type {FacilityOffer, Plan} from '@douz/domain/contracts/catalogue';
-import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useIsFocused} from '@react-navigation/native';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -10,8 +10,10 @@ import {Cross} from '../../components/Icon/marks';
 import {Notice} from '../../components/Notice/Notice';
 import {ScrollScreen} from '../../components/Screen/ScrollScreen';
 import {useHardwareBack} from '../../components/Screen/useHardwareBack';
+import {LiveText} from '../../components/Text/LiveText';
 import {Text} from '../../components/Text/Text';
 import {stepsOf, type Draft, type Step} from '../../models/draft';
+import {useGoBack} from '../../navigation/useGoBack';
 import {editDraft} from '../../store/wizard';
 import {Stepper} from './Stepper';
 
@@ -37,7 +39,7 @@ interface Props extends StepProps, PropsWithChildren {
 
 export function StepFrame({draft, plan, children, ...step}: Props) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const leave = useGoBack();
   const steps = stepsOf(draft, plan);
   const place = steps.indexOf(draft.step);
   const previous = steps[place - 1];
@@ -58,7 +60,7 @@ export function StepFrame({draft, plan, children, ...step}: Props) {
           <IconButton
             glyph={Cross}
             label={t('wizard.finishLater')}
-            onPress={() => navigation.isFocused() && navigation.goBack()}
+            onPress={leave}
           />
         )
       }
@@ -66,11 +68,7 @@ export function StepFrame({draft, plan, children, ...step}: Props) {
       pinned={<Stepper steps={steps} current={draft.step} />}
       footer={
         <>
-          {step.tally ? (
-            <Text aria-live="polite" variant="title" centred>
-              {step.tally}
-            </Text>
-          ) : null}
+          {step.tally ? <LiveText>{step.tally}</LiveText> : null}
           {step.consent}
           <OnlineButton
             label={t('common.continue')}
