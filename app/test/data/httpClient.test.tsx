@@ -7,7 +7,7 @@ import {i18n} from '../../src/i18n/i18n';
 import {createHttpClient} from '../../src/services/http/createHttpClient';
 import {serverNow, useClock} from '../../src/store/clock';
 import {useConnection} from '../../src/store/connection';
-import {beginSession, useSession} from '../../src/store/session';
+import {beginSession, endSession, useSession} from '../../src/store/session';
 
 const NOON = Date.parse('2027-03-01T12:00Z');
 const adapter = jest.fn();
@@ -66,6 +66,12 @@ describe('a request', () => {
       expect(new URL(http.getUri(config)).host).toBe('douz.test');
     },
   );
+});
+
+test('an answer that comes after sign-out is dropped', async () => {
+  const late = answerAt(NOON);
+  endSession('signed_out');
+  await expect(late).rejects.toMatchObject({code: 'unauthenticated'});
 });
 
 describe('a failure', () => {

@@ -13,7 +13,7 @@ import {i18n} from '../../i18n/i18n';
 import {noteServerTime} from '../../store/clock';
 import {noteServerAnswers} from '../../store/connection';
 import {ApiError} from './ApiError';
-import {bearer, fail} from './session';
+import {bearer, checkStillWanted, fail} from './session';
 
 declare module 'axios' {
   interface AxiosRequestConfig {
@@ -43,6 +43,7 @@ function readServerTime({headers, config}: AxiosResponse): void {
 function accept(response: AxiosResponse): AxiosResponse {
   readServerTime(response);
   noteServerAnswers(true);
+  checkStillWanted(response.config.headers.get('Authorization'));
   return response;
 }
 

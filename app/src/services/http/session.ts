@@ -1,10 +1,17 @@
 import {noteServerAnswers} from '../../store/connection';
 import {endSession, useSession} from '../../store/session';
-import {isUnanswered, type ApiError} from './ApiError';
+import {ApiError, isUnanswered} from './ApiError';
 
 export function bearer(): string | undefined {
   const {token} = useSession.getState();
   return token ? `Bearer ${token}` : undefined;
+}
+
+/** An answer that outlives its session must put nothing back on the phone. */
+export function checkStillWanted(sentBearer: unknown): void {
+  if (sentBearer && sentBearer !== bearer()) {
+    throw new ApiError('unauthenticated');
+  }
 }
 
 /** Tells the rest of the app what a failed call means, then throws its error. */
