@@ -1,5 +1,6 @@
 import {create} from 'zustand';
 import {persist} from 'zustand/middleware';
+import * as z from 'zod';
 import {savedAs} from './storage';
 
 interface LockSettings {
@@ -15,8 +16,17 @@ const unset: LockSettings = {
   biometricFailures: 0,
 };
 
+const turnedOnSchema = z.object({isEnabled: z.literal(true)});
+
 export const useLockSettings = create<LockSettings>()(
-  persist(() => unset, savedAs('lock', unset)),
+  persist(() => unset, {
+    ...savedAs('lock', unset),
+    // The session outlives a change of format, so its lock must too.
+    migrate: saved =>
+      turnedOnSchema.safeParse(saved).success
+        ? {...unset, isEnabled: true, wasOffered: true}
+        : unset,
+  }),
 );
 
 export function resetLockSettings(): void {

@@ -137,3 +137,12 @@ test('signing out from the lock leaves no lock for the next person', async () =>
   await app.signIn(nadia);
   expect(await shown('Turn on biometric unlock?')).toBeOnTheScreen();
 });
+
+test('an update that changes the stored format leaves the lock on', async () => {
+  const app = await protectedApp();
+  const {storage} = app.device;
+  const saved = JSON.parse(await storage.getItem('lock'));
+  await storage.setItem('lock', JSON.stringify({...saved, version: 0}));
+  await app.restart();
+  expect(await shown(LOCKED)).toBeOnTheScreen();
+});
