@@ -33,6 +33,23 @@ test('a person is added to the list, and removed from it', async () => {
   expect(await app.holder.family()).toHaveLength(1);
 });
 
+test('when the answer is lost, saving again adds nobody twice', async () => {
+  const app = await appOnFilledForm();
+  const {post} = app.backend.http;
+  jest
+    .spyOn(app.backend.http, 'post')
+    .mockImplementationOnce(async (...call) => {
+      await post(...call);
+      throw new ApiError('timeout');
+    });
+  await press('Save');
+  await shown(/took too long/);
+
+  await press('Save');
+  await screen.findByRole('button', {name: /ياسين/});
+  expect(await app.holder.family()).toHaveLength(2);
+});
+
 test('when only the photo fails, saving again adds nobody twice', async () => {
   const app = await appOnFilledForm();
   await takePhoto(app, {status: 'picked', base64: ONE_PIXEL});

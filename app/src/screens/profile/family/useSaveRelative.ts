@@ -4,8 +4,10 @@ import {
 } from '@douz/domain/contracts/beneficiaries';
 import {useRef} from 'react';
 import * as z from 'zod';
+import {isUnanswered} from '../../../services/http/ApiError';
 import {
   useAddBeneficiary,
+  useBeneficiaries,
   useChangeBeneficiary,
   useRemovePhoto,
   useSetPhoto,
@@ -18,6 +20,7 @@ export type Relative = z.infer<typeof relativeSchema>;
 
 /** Saves the person, then the photo. */
 export function useSaveRelative(person?: Beneficiary) {
+  const {refetch} = useBeneficiaries();
   const add = useAddBeneficiary();
   const change = useChangeBeneficiary();
   const setPhoto = useSetPhoto();
@@ -25,7 +28,20 @@ export function useSaveRelative(person?: Beneficiary) {
   // If only the photo fails, the next try must not add the person again.
   const savedId = useRef(person?.id);
 
+  /** The server may have added the person, and only its answer been lost. */
+  async function addedUnawares(): Promise<string | undefined> {
+    if (!add.isError || !isUnanswered(add.error)) {
+      return undefined;
+    }
+    const {fullName, birthDate} = add.variables;
+    const {data: family} = await refetch({throwOnError: true});
+    return family?.find(
+      each => each.fullName === fullName && each.birthDate === birthDate,
+    )?.id;
+  }
+
   return async ({photo, ...details}: Relative): Promise<void> => {
+    savedId.current ??= await addedUnawares();
     const {id} = savedId.current
       ? await change.mutateAsync({id: savedId.current, ...details})
       : await add.mutateAsync(details);
