@@ -69,3 +69,16 @@ test('a promotion opens its facility, preselected', async () => {
   expect(await control('heading', 'Al Marjane Pool')).toBeOnTheScreen();
   expect(screen.getByText('Selected')).toBeOnTheScreen();
 });
+
+test('coming back to another tab does not read the position', async () => {
+  const app = await openAsNadia();
+  await app.setPhone({locationPermission: 'granted'});
+  fireEvent.press(await screen.findByRole('tab', {name: 'Facilities'}));
+  await screen.findByText('Nearest first');
+  fireEvent.press(screen.getByRole('tab', {name: 'Cards'}));
+
+  const locate = jest.spyOn(app.device.location, 'locate');
+  await app.setPhone({foreground: 'background'});
+  await app.setPhone({foreground: 'active'});
+  expect(locate).not.toHaveBeenCalled();
+});

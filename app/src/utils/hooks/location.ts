@@ -1,4 +1,4 @@
-import {useFocusEffect} from '@react-navigation/native';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useCallback, useRef} from 'react';
 import {useDevice} from '../../device/DeviceProvider';
@@ -8,6 +8,7 @@ import {keys} from '../query/keys';
 /** The phone's position. It stays in memory: it is never saved or sent. */
 export function usePosition() {
   const {location, links} = useDevice();
+  const navigation = useNavigation();
   const client = useQueryClient();
   const isInSettings = useRef(false);
 
@@ -28,7 +29,8 @@ export function usePosition() {
     gcTime: Infinity,
     refetchOnMount: false,
     refetchOnReconnect: false,
-    refetchOnWindowFocus: mayAskAgain,
+    // After "Allow once", iOS asks again: that must not be over a card at the gate.
+    refetchOnWindowFocus: () => navigation.isFocused() && mayAskAgain(),
   });
 
   useFocusEffect(
