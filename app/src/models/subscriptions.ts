@@ -30,7 +30,7 @@ export function byUrgency(a: Subscription, b: Subscription): number {
   const rank = ({status}: Subscription) => subscriptionStatuses.indexOf(status);
   return (
     rank(a) - rank(b) ||
-    a.endDate.localeCompare(b.endDate) * (isActive(a) ? 1 : -1)
+    (Date.parse(a.endDate) - Date.parse(b.endDate)) * (isActive(a) ? 1 : -1)
   );
 }
 

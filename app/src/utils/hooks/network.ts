@@ -1,4 +1,4 @@
-import {useQuery} from '@tanstack/react-query';
+import {replaceEqualDeep, useQuery} from '@tanstack/react-query';
 import {useClock} from '../../store/clock';
 import {keys} from '../query/keys';
 import {useServices} from './services';
@@ -9,7 +9,10 @@ export function useNetwork() {
     queryKey: keys.network,
     async queryFn() {
       const description = await network.describe();
-      useClock.setState({zone: description.zone});
+      // A new array, even an equal one, would draw every screen again.
+      useClock.setState(({zone}) => ({
+        zone: replaceEqualDeep(zone, description.zone),
+      }));
       return description;
     },
   });

@@ -7,9 +7,10 @@ import type {Device} from '../../device/Device';
 const KEY = 'verifier';
 export const OFFLINE_TRIES = 5;
 
-// Lighter than a server's, since Hermes interprets it on a cheap phone. The
-// keychain and the limit on tries are the first defences.
-const COST = {N: 2 ** 13, r: 8, p: 1, dkLen: 32};
+// Hermes interprets it, so this is already a second or so on a cheap phone. The
+// keychain and the limit on tries are the first defences. Each pause between
+// ticks costs Android a whole frame.
+const COST = {N: 2 ** 10, r: 8, p: 1, dkLen: 32, asyncTick: 50};
 
 const verifierSchema = z.object({
   salt: z.hex(),

@@ -1,17 +1,9 @@
 import type {Promotion} from '@douz/domain/contracts/catalogue';
 import type {FlashListRef} from '@shopify/flash-list';
-import {
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyArt} from '../../../assets/empty/EmptyArt';
 import {Button} from '../../../components/Button/Button';
-import {SearchBox} from '../../../components/Field/SearchBox';
 import {ListScreen} from '../../../components/Screen/ListScreen';
 import type {FrameProps} from '../../../components/Screen/Screen';
 import {EmptyState} from '../../../components/State/EmptyState';
@@ -19,6 +11,7 @@ import {QueryView} from '../../../components/State/QueryView';
 import {searchDirectory, type Listing} from '../../../models/directory';
 import {ActivityFilter} from './ActivityFilter';
 import {FacilityRow} from './FacilityRow';
+import {FacilitySearch} from './FacilitySearch';
 import {SortNotice} from './SortNotice';
 import {useDirectory} from './useDirectory';
 
@@ -35,10 +28,9 @@ const idOf = (listing: Listing) => listing.facility.id;
 export function FacilityList({promotion, ...frame}: Props) {
   const {t} = useTranslation();
   const {facilities, position, directory, refresh} = useDirectory(promotion);
-  const [typed, setTyped] = useState('');
+  const [sought, setSought] = useState('');
+  const [timesCleared, setTimesCleared] = useState(0);
   const [activityId, setActivityId] = useState<string>();
-  // The letter shows at once, and the rows follow.
-  const sought = useDeferredValue(typed);
   const found = useMemo(
     () => searchDirectory(directory, sought, activityId),
     [directory, sought, activityId],
@@ -59,7 +51,8 @@ export function FacilityList({promotion, ...frame}: Props) {
   );
 
   function showAll() {
-    setTyped('');
+    setTimesCleared(timesCleared + 1);
+    setSought('');
     setActivityId(undefined);
   }
 
@@ -70,11 +63,7 @@ export function FacilityList({promotion, ...frame}: Props) {
       ref={list}
       pinned={
         <>
-          <SearchBox
-            label={t('facilities.search')}
-            value={typed}
-            onChangeText={setTyped}
-          />
+          <FacilitySearch key={timesCleared} onSearch={setSought} />
           <ActivityFilter value={activityId} onChange={setActivityId} />
         </>
       }
