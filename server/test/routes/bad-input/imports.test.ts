@@ -7,7 +7,7 @@ import {
   sample,
   stockedOffice,
   workbookOf,
-} from '../../imports/support';
+} from '../../staff/imports/support';
 import {expectBooksToBalance} from '../../support/books';
 import {ok} from '../../support/client';
 import {startWorld} from '../../support/world';
