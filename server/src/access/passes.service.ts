@@ -5,6 +5,7 @@ import {Injectable} from '@nestjs/common';
 import {sql} from 'drizzle-orm';
 import {Database} from '../database/database';
 import {prepared} from '../database/prepared';
+import {hasCardOn} from '../subscriptions/conditions';
 import {subscriptions} from '../subscriptions/subscriptions.tables';
 import {NetworkClock} from '../time/network-clock';
 import {PassCodec} from './pass-codec';
@@ -15,7 +16,7 @@ const cardsOfAccount = prepared(db =>
     .from(subscriptions)
     .where(
       sql`account_id = ${sql.placeholder('accountId')} and beneficiary_id is not null
-        and status = 'active' and ${sql.placeholder('today')} between start_date and end_date`,
+        and ${hasCardOn(sql.placeholder('today'))}`,
     )
     .orderBy(subscriptions.createdAt, subscriptions.lineNumber)
     .prepare('account_cards'),

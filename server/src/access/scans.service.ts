@@ -62,7 +62,7 @@ export class ScansService implements OnApplicationShutdown {
   }
 
   /** Applies every rule but the token's, and stores the visit. */
-  async judge(
+  private async judge(
     scanner: Scanner,
     scanId: string,
     presented: Presented,

@@ -2,7 +2,7 @@ import type {PaidRate} from '@douz/domain/rules/people';
 import type {Instant} from '@douz/domain/rules/time';
 import {and, eq, isNotNull, type SQL} from 'drizzle-orm';
 import type {Transaction} from '../database/database';
-import {isHeldAt} from '../orders/pricing';
+import {isHeldAt} from '../subscriptions/conditions';
 import {subscriptions} from '../subscriptions/subscriptions.tables';
 
 /** One for each of the person's pending or active subscriptions. */

@@ -3,11 +3,12 @@ import {Refusal} from '@douz/domain/failures/refusal';
 import {checkOut, type Sale} from '@douz/domain/rules/checkout';
 import type {PromotionWish} from '@douz/domain/rules/promotions';
 import type {Instant} from '@douz/domain/rules/time';
-import {and, eq, gt, inArray, ne, or} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
 import {plans} from '../catalogue/catalogue.tables';
 import {plansWithId} from '../catalogue/plan.queries';
 import {runningPromotions} from '../catalogue/promotion.queries';
 import type {Queryable, Transaction} from '../database/database';
+import {isHeldAt, ofMember} from '../subscriptions/conditions';
 import {weeklySlots} from '../subscriptions/subscription.queries';
 import {subscriptions} from '../subscriptions/subscriptions.tables';
 import type {Moment} from '../time/network-clock';
@@ -19,34 +20,14 @@ export interface PricedParty {
   moment: Moment;
 }
 
-/** Subscriptions that are pending or active. */
-export function isHeldAt(now: Instant) {
-  return and(
-    ne(subscriptions.status, 'cancelled'),
-    gt(subscriptions.heldUntil, now),
-  );
-}
-
 function holdingsOf(db: Queryable, {people}: Party, now: Instant) {
-  const {beneficiaryId, onSitePersonId, planId, startDate, endDate} =
-    subscriptions;
-  const ids = people.map(person => person.id);
+  const {planId, startDate, endDate} = subscriptions;
+  const personId = sql<string>`person.id`;
+  const ids = sql.param(people.map(person => person.id));
   return db
-    .select({
-      beneficiaryId,
-      onSitePersonId,
-      planId,
-      startDate,
-      endDate,
-      slots: weeklySlots,
-    })
-    .from(subscriptions)
-    .where(
-      and(
-        or(inArray(beneficiaryId, ids), inArray(onSitePersonId, ids)),
-        isHeldAt(now),
-      ),
-    );
+    .select({personId, planId, startDate, endDate, slots: weeklySlots})
+    .from(sql`unnest(${ids}::uuid[]) as person (id)`)
+    .innerJoin(subscriptions, and(ofMember(personId), isHeldAt(now)));
 }
 
 export async function priceParty(
@@ -63,9 +44,7 @@ export async function priceParty(
   const holdings = await holdingsOf(db, party, now);
   const applicants = party.people.map(person => ({
     ...person,
-    holdings: holdings.filter(held =>
-      [held.beneficiaryId, held.onSitePersonId].includes(person.id),
-    ),
+    holdings: holdings.filter(held => held.personId === person.id),
   }));
   const promotions = await runningPromotions(db, today);
   return {

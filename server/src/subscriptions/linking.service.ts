@@ -5,14 +5,20 @@ import {
   mismatchRefusal,
   withMismatch,
 } from '@douz/domain/rules/linking';
+import type {Instant} from '@douz/domain/rules/time';
 import {Injectable} from '@nestjs/common';
-import {and, eq, inArray, sql} from 'drizzle-orm';
+import {eq, inArray, sql, type SQL} from 'drizzle-orm';
 import {lockAccount} from '../accounts/lock-account';
 import {beneficiaries} from '../beneficiaries/beneficiaries.tables';
 import {Database, type Transaction} from '../database/database';
 import {NetworkClock} from '../time/network-clock';
+import {isHeldAt} from './conditions';
 import {joinFamily} from './linked-person';
-import {linkMismatches, subscriptions} from './subscriptions.tables';
+import {
+  linkMismatches,
+  subscriptions,
+  type SubscriptionRow,
+} from './subscriptions.tables';
 
 /** Locks the counter's record, so that guesses at one reference take turns. */
 async function lockRegistration(tx: Transaction, reference: string) {
@@ -32,6 +38,23 @@ async function lockRegistration(tx: Transaction, reference: string) {
     .for('no key update');
   const [subscription] = await tx.select().from(subscriptions).where(matches);
   return {person, subscription};
+}
+
+/**
+ * A registration's renewals, and the person's other periods in the same slots:
+ * split between two records, they would take two seats.
+ */
+function linkedAlong(
+  {id, onSitePersonId, chainId}: SubscriptionRow,
+  now: Instant,
+): SQL {
+  const unlinked = sql`on_site_person_id = ${onSitePersonId} and account_id is null`;
+  return sql`${unlinked} and chain_id in (
+    select chain_id from subscriptions
+    where ${unlinked} and (id = ${id} or ${isHeldAt(now)} and slot_ids && array(
+      select unnest(slot_ids) from subscriptions where chain_id = ${chainId} and ${isHeldAt(now)}
+    ))
+  )`;
 }
 
 @Injectable()
@@ -103,12 +126,7 @@ export class LinkingService {
         accountId,
         beneficiaryId: await joinFamily(tx, accountId, person, moment),
       })
-      .where(
-        and(
-          eq(subscriptions.chainId, subscription.chainId),
-          eq(subscriptions.onSitePersonId, person.id),
-        ),
-      );
+      .where(linkedAlong(subscription, moment.now));
     return subscription.id;
   }
 }

@@ -10,7 +10,6 @@ import type {beneficiaries} from '../../beneficiaries/beneficiaries.tables';
 import {plans} from '../../catalogue/catalogue.tables';
 import type {Transaction} from '../../database/database';
 import {renewingParty, type Party} from '../../orders/party';
-import {priceParty} from '../../orders/pricing';
 import {subscriptionsWithIds} from '../../subscriptions/subscription.queries';
 import type {Moment} from '../../time/network-clock';
 import {memberFile} from '../members/subscriber.queries';
@@ -53,14 +52,7 @@ export async function registeringParty(
   if (!member.onSite) {
     return {...party, newcomer, onSitePersonId: newcomer.id};
   }
-  // What the counter's record holds may not all be linked, and must not clash either.
   const recorded = await lockPerson(tx, member.onSite, moment.now);
-  await priceParty(
-    tx,
-    partyOf({...member.person, id: recorded.id}),
-    request,
-    moment,
-  );
   return {...party, onSitePersonId: recorded.id};
 }
 

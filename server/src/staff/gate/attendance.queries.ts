@@ -1,16 +1,11 @@
 import type {RosterSession} from '@douz/domain/contracts/gate';
 import {weekdayOf, type CalendarDate} from '@douz/domain/rules/calendar';
 import type {Instant} from '@douz/domain/rules/time';
-import {and, eq, isNull, max, ne, sql, type SQL} from 'drizzle-orm';
+import {and, eq, isNull, max, ne, sql} from 'drizzle-orm';
 import {visits} from '../../access/access.tables';
 import type {Queryable} from '../../database/database';
+import {hasCardOn} from '../../subscriptions/conditions';
 import {subscriptions} from '../../subscriptions/subscriptions.tables';
-
-/** In a query on `subscriptions`: those that are paid and cover the date. */
-export function hasCardOn(date: CalendarDate): SQL {
-  return sql`subscriptions.status = 'active'
-    and subscriptions.start_date <= ${date} and subscriptions.end_date >= ${date}`;
-}
 
 /** When each person last came into a facility, on any of their subscriptions. */
 export async function lastEntries(

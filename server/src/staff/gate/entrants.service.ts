@@ -8,6 +8,7 @@ import {beneficiaries} from '../../beneficiaries/beneficiaries.tables';
 import {Database} from '../../database/database';
 import {SETTINGS, type Settings} from '../../settings/settings';
 import {subscriptionsWithIds} from '../../subscriptions/subscription.queries';
+import {hasCardOn} from '../../subscriptions/conditions';
 import {subscriptions} from '../../subscriptions/subscriptions.tables';
 import {NetworkClock} from '../../time/network-clock';
 import {facilityOf} from '../facility-of';
@@ -15,7 +16,7 @@ import {findMembers} from '../members/member-search';
 import {photoUrlOf} from '../members/member-view';
 import {selectSubscribers} from '../members/subscriber.queries';
 import type {StaffCaller} from '../staff-caller';
-import {hasCardOn, lastEntries} from './attendance.queries';
+import {lastEntries} from './attendance.queries';
 
 /** People as a guard sees them. Those of another facility are always left out. */
 @Injectable()

@@ -6,10 +6,11 @@ import {Injectable} from '@nestjs/common';
 import {and, eq, gte, sql} from 'drizzle-orm';
 import {closures} from '../../catalogue/catalogue.tables';
 import {Database} from '../../database/database';
+import {hasCardOn} from '../../subscriptions/conditions';
 import {NetworkClock} from '../../time/network-clock';
 import {facilityOf} from '../facility-of';
 import type {StaffCaller} from '../staff-caller';
-import {entriesToSession, hasCardOn, sessionsOn} from './attendance.queries';
+import {entriesToSession, sessionsOn} from './attendance.queries';
 import {EntrantsService} from './entrants.service';
 
 @Injectable()

@@ -6,6 +6,7 @@ import {Injectable} from '@nestjs/common';
 import {and, desc, eq, getTableColumns, lt, ne, type SQL} from 'drizzle-orm';
 import {Database} from '../../database/database';
 import {onlyRow} from '../../database/rows';
+import {expireLapsedOrders} from '../../orders/order-state';
 import {NetworkClock} from '../../time/network-clock';
 import {csvFile} from '../spreadsheet-files';
 import type {StaffCaller} from '../staff-caller';
@@ -41,6 +42,8 @@ export class ImportsService {
           lt(imports.heardAt, moment.now - HOUR),
         ),
       );
+    // A lapsed order must not count as something that a member already holds.
+    await expireLapsedOrders(this.db, moment.now);
     const {id} = await this.db
       .insert(imports)
       .values({
@@ -52,7 +55,12 @@ export class ImportsService {
       })
       .returning({id: imports.id})
       .then(onlyRow);
-    this.queue.add({...request, id, bytes, caller, language, moment});
+    try {
+      this.queue.add({...request, id, bytes, caller, language, moment});
+    } catch (refusal) {
+      await this.db.delete(imports).where(eq(imports.id, id));
+      throw refusal;
+    }
     return this.read(caller, id);
   }
 

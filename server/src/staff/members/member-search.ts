@@ -8,8 +8,9 @@ import {canonicalPhone} from '@douz/domain/text/phone';
 import {foldText} from '@douz/domain/text/search';
 import {and, sql, type SQL} from 'drizzle-orm';
 import type {Queryable} from '../../database/database';
+import {ofMember} from '../../subscriptions/conditions';
 import type {Moment} from '../../time/network-clock';
-import {ofMember} from './subscriber.queries';
+import {heldIn} from './subscriber.queries';
 
 const TRIGRAM = 3;
 
@@ -70,7 +71,7 @@ export async function findMembers(
         (array_agg(id order by account_id is null, on_site_person_id is null, id))[1] as "namedBy",
         (array_agg(id order by status = 'cancelled', held_until <= ${toIso(now)},
           status <> 'active', start_date > ${today}, end_date desc))[1] as "subscriptionId"
-      from subscriptions where ${ofMember(sql`records.id`, search)} having count(*) > 0
+      from subscriptions where ${ofMember(sql`records.id`, heldIn(search))} having count(*) > 0
     ) member
     limit ${2 * MOST_MEMBERS_FOUND + 1}`);
   const matches = [...new Map(rows.map(row => [row.namedBy, row])).values()];

@@ -5,6 +5,7 @@ import {alias} from 'drizzle-orm/pg-core';
 import {accounts} from '../../accounts/accounts.tables';
 import {beneficiaries, photos} from '../../beneficiaries/beneficiaries.tables';
 import type {Queryable} from '../../database/database';
+import {ofMember, ofRecord} from '../../subscriptions/conditions';
 import {subscriptions} from '../../subscriptions/subscriptions.tables';
 import {inScope} from '../scope';
 
@@ -32,21 +33,8 @@ export function selectSubscribers(db: Queryable, where: SQL | undefined) {
 
 export type Subscriber = Awaited<ReturnType<typeof selectSubscribers>>[number];
 
-/** In a query on `subscriptions`: those in scope that belong to a record of either kind. */
-function ofRecord(id: string | SQL, scope: Scope): SQL | undefined {
-  return and(
-    sql`(subscriptions.beneficiary_id = ${id} or subscriptions.on_site_person_id = ${id})`,
-    inScope(subscriptions.facilityId, scope),
-  );
-}
-
-/** The same, with those of the record that it is linked to. */
-export function ofMember(id: string | SQL, scope: Scope): SQL | undefined {
-  const bothRecords = sql`any(array(
-    select unnest(array[beneficiary_id, on_site_person_id]) from subscriptions where ${ofRecord(id, scope)}
-  ))`;
-  return ofRecord(bothRecords, scope);
-}
+export const heldIn = (scope: Scope) =>
+  inScope(subscriptions.facilityId, scope);
 
 export interface MemberFile extends Subscriber {
   /** Every subscription in scope, of either record. */
@@ -59,7 +47,7 @@ export async function memberFile(
   id: string,
   scope: Scope,
 ): Promise<MemberFile> {
-  const rows = await selectSubscribers(db, ofMember(id, scope)).orderBy(
+  const rows = await selectSubscribers(db, ofMember(id, heldIn(scope))).orderBy(
     sql`beneficiaries.account_id is null`,
     // Separated parents may each have linked a registration of one child.
     sql`beneficiaries.id <> ${id}`,
@@ -83,7 +71,7 @@ export async function photoOfRecord(
     .where(
       and(
         eq(photos.beneficiaryId, id),
-        sql`exists(select from subscriptions where ${ofRecord(id, scope)})`,
+        sql`exists(select from subscriptions where ${ofRecord(id, heldIn(scope))})`,
       ),
     );
   return found(photo).jpeg;

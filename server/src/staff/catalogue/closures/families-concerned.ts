@@ -3,7 +3,7 @@ import type {Period} from '@douz/domain/rules/calendar';
 import {nearestSession} from '@douz/domain/rules/sessions';
 import {dayStart} from '@douz/domain/rules/time';
 import {and, eq, gte, isNotNull, lte} from 'drizzle-orm';
-import {isHeldAt} from '../../../orders/pricing';
+import {isHeldAt} from '../../../subscriptions/conditions';
 import {subscriptions} from '../../../subscriptions/subscriptions.tables';
 import type {Edit} from '../catalogue-editor';
 

@@ -8,6 +8,7 @@ import type {Importer} from '../import-context';
 import {imports} from '../imports.tables';
 import {readRows} from '../read-rows';
 import {enrolmentOf} from './enrolment';
+import {passToLinkedFamilies} from './linked-families';
 import {portionsOf} from './portions';
 import {memberReader} from './reader';
 import {readRecords} from './records';
@@ -57,10 +58,12 @@ export const importMembers: Importer = (tables, findings) => {
       }
     }
     if (maySave()) {
+      const subscriptionIds = [...totals.subscriptionIds];
       await tx
         .update(imports)
-        .set({subscriptionIds: [...totals.subscriptionIds]})
+        .set({subscriptionIds})
         .where(eq(imports.id, importId));
+      await passToLinkedFamilies(context, subscriptionIds);
       await confirmSeats(context, totals);
     }
   };

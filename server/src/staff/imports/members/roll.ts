@@ -121,13 +121,12 @@ export class Roll {
       record => record.onSitePersonId,
     )?.onSitePersonId;
     const personId = knownId ?? randomUUID();
-    // Once linked, a subscription and its seats belong to the family's own record.
-    const unlinked = held.filter(record => record.beneficiaryId === personId);
-    const renews = unlinked.find(
+    const onSite = held.filter(record => record.onSitePersonId === personId);
+    const renews = onSite.find(
       record =>
         record.planId === plan.id && plusDays(record.endDate, 1) === startDate,
     );
-    const seated = unlinked.flatMap(record =>
+    const seated = onSite.flatMap(record =>
       record.endDate >= today ? record.slotIds : [],
     );
     if (endDate >= today) {
@@ -145,7 +144,6 @@ export class Roll {
       endDate,
       status: 'active',
       chainId: renews?.chainId ?? id,
-      beneficiaryId: personId,
       onSitePersonId: personId,
       searchName,
       birthDate: row.values.birthDate,

@@ -2,12 +2,11 @@ import {randomInt} from 'node:crypto';
 import {found} from '@douz/domain/failures/refusal';
 import {ageOn} from '@douz/domain/rules/calendar';
 import {toCentimes} from '@douz/domain/rules/money';
-import {dayEnd, toIso} from '@douz/domain/rules/time';
+import {dayEnd} from '@douz/domain/rules/time';
 import {drawReference} from '@douz/domain/text/codes';
-import {and, gt, inArray, sql} from 'drizzle-orm';
+import {inArray} from 'drizzle-orm';
 import {beneficiaries} from '../../../beneficiaries/beneficiaries.tables';
-import {slots} from '../../../catalogue/catalogue.tables';
-import {seatsTakenAt} from '../../../catalogue/seats';
+import {oversoldSlots} from '../../../catalogue/seats';
 import type {Transaction} from '../../../database/database';
 import {subscriptions} from '../../../subscriptions/subscriptions.tables';
 import type {Moment} from '../../../time/network-clock';
@@ -102,15 +101,7 @@ export async function confirmSeats(
 ): Promise<void> {
   const slotIds = [...lastSeated.keys()];
   await lockManySlots(tx, slotIds);
-  const oversold = await tx
-    .select({id: slots.id, capacity: slots.capacity})
-    .from(slots)
-    .where(
-      and(
-        sql`${slots.id} = any(${sql.param(slotIds)})`,
-        gt(seatsTakenAt(toIso(moment.now)), slots.capacity),
-      ),
-    );
+  const oversold = await oversoldSlots(tx, slotIds, moment.now);
   for (const {id, capacity} of oversold) {
     findings.refuse(found(lastSeated.get(id)), 'slots', 'slot_full', capacity);
   }
