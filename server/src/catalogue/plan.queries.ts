@@ -71,3 +71,16 @@ export const plansWithId = plansOnSale(
   eq(plans.id, id),
   sql`slots.id in (select slot_id from plan_slots where plan_id = ${id})`,
 );
+
+/** Whether a plan can still be bought with these slots, as a renewal needs. */
+export async function isOnSale(
+  db: Queryable,
+  {planId, slotIds}: {planId: string; slotIds: string[]},
+  now: Instant,
+): Promise<boolean> {
+  const [plan] = await plansWithId(db, planId, now);
+  return (
+    plan?.slots.filter(slot => slotIds.includes(slot.id)).length ===
+    slotIds.length
+  );
+}

@@ -6,7 +6,7 @@ import type {Queryable} from '../database/database';
  * subject adds its own jobs by augmenting this interface.
  */
 export interface JobPayloads {
-  mail_receipt: {orderId: string};
+  mail_receipt: {orderId: string; accountId: string};
   mail_refund_due: {paymentId: string};
 }
 

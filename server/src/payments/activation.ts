@@ -1,10 +1,9 @@
 import {toCentimes} from '@douz/domain/rules/money';
 import {periodOnPayment} from '@douz/domain/rules/orders';
-import {dayEnd, toIso, type Instant} from '@douz/domain/rules/time';
-import {and, eq, inArray, lt} from 'drizzle-orm';
+import {dayEnd} from '@douz/domain/rules/time';
+import {eq} from 'drizzle-orm';
 import {beneficiaries} from '../beneficiaries/beneficiaries.tables';
-import {plans, slots} from '../catalogue/catalogue.tables';
-import {seatsTakenAt} from '../catalogue/seats';
+import {plans} from '../catalogue/catalogue.tables';
 import type {Transaction} from '../database/database';
 import type {InvoiceLine} from '../invoices/invoice-content';
 import {subscriptions} from '../subscriptions/subscriptions.tables';
@@ -25,19 +24,6 @@ export function linesOfOrder(tx: Transaction, orderId: string) {
 }
 
 type Lines = Awaited<ReturnType<typeof linesOfOrder>>;
-
-/** True if a request that read the clock later saw the order lapse and sold its seats. */
-export async function isOversold(
-  tx: Transaction,
-  slotIds: string[],
-  now: Instant,
-): Promise<boolean> {
-  const overfull = and(
-    inArray(slots.id, slotIds),
-    lt(slots.capacity, seatsTakenAt(toIso(now))),
-  );
-  return (await tx.$count(slots, overfull)) > 0;
-}
 
 /** Starts the subscriptions of a paid order, and gives its invoice's lines. */
 export async function activate(

@@ -4,6 +4,7 @@ import type {Centimes} from '@douz/domain/rules/money';
 import {isUnpaid, orderStatusAt} from '@douz/domain/rules/orders';
 import {Injectable} from '@nestjs/common';
 import {and, eq} from 'drizzle-orm';
+import {oversoldSlots} from '../catalogue/seats';
 import {Database, type Transaction} from '../database/database';
 import {onlyRow} from '../database/rows';
 import {InvoiceIssuer} from '../invoices/invoice-issuer';
@@ -12,7 +13,7 @@ import {lockOrder} from '../orders/order-state';
 import {orders, type OrderRow} from '../orders/orders.tables';
 import {sellingTransaction} from '../orders/selling-transaction';
 import {NetworkClock} from '../time/network-clock';
-import {activate, isOversold, linesOfOrder} from './activation';
+import {activate, linesOfOrder} from './activation';
 import {payments} from './payments.tables';
 
 export interface Payment {
@@ -69,7 +70,8 @@ export class SettlementService {
     const pays =
       isUnpaid(orderStatusAt(order.status, order.expiresAt, moment.now)) &&
       payment.amount === order.total &&
-      !(await isOversold(tx, slotIds, moment.now));
+      // A request that read the clock later may have seen it lapse, and sold its seats.
+      (await oversoldSlots(tx, slotIds, moment.now)).length === 0;
     const record = (state: 'applied' | 'to_return') =>
       tx
         .insert(payments)
@@ -100,7 +102,11 @@ export class SettlementService {
       .update(orders)
       .set({status: 'paid', processorRef})
       .where(eq(orders.id, order.id));
-    await enqueueJob(tx, 'mail_receipt', {orderId: order.id});
+    // Not the order's: the counter can sell to someone who has the app.
+    const {accountId} = onlyRow(lines).subscription;
+    if (accountId) {
+      await enqueueJob(tx, 'mail_receipt', {orderId: order.id, accountId});
+    }
     const invoiceLines = await activate(tx, lines, moment);
     // These come last, since they lock the slots and then the network's one number series.
     await record('applied');

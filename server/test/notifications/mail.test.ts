@@ -85,7 +85,10 @@ test('mail that a killed process had in hand is taken up again', async () => {
   const {email, order} = await buyer();
   await jobsDone(world);
   await world.db.transaction(async tx => {
-    await enqueueJob(tx, 'mail_receipt', {orderId: order.id});
+    await enqueueJob(tx, 'mail_receipt', {
+      orderId: order.id,
+      accountId: order.accountId,
+    });
     await tx.execute(`update graphile_worker._private_jobs
       set locked_by = 'killed', locked_at = now() - interval '4 minutes'`);
   });
@@ -103,7 +106,10 @@ test('a change that is rolled back sends nothing', async () => {
   const {email, order} = await buyer();
   await expect(
     world.db.transaction(async tx => {
-      await enqueueJob(tx, 'mail_receipt', {orderId: order.id});
+      await enqueueJob(tx, 'mail_receipt', {
+        orderId: order.id,
+        accountId: order.accountId,
+      });
       tx.rollback();
     }),
   ).rejects.toThrow('Rollback');

@@ -82,3 +82,30 @@ test('with seven days left, a family gets one mail naming those not yet renewed'
   expect(text).not.toContain('Rayan');
   expect(await remindersBy('2027-03-31T12:00:00Z', member)).toHaveLength(1);
 });
+
+test.each([
+  ['nothing', false],
+  ['plan', true],
+  ['slot', true],
+])(
+  'with %s archived, a reminder says that there is no renewal: %s',
+  async (what, says) => {
+    const plan = await addPlan(world);
+    const member = await addMember(world);
+    await buy(world, member, basketOf(member, plan));
+    const id = {plan: plan.id, slot: plan.slotIds[1]}[what];
+    if (id) {
+      await world.query(
+        `update ${what}s set archived_at = now() where id = $1`,
+        [id],
+      );
+    }
+
+    world.setTime('2027-03-24T10:00:00Z');
+    await runSchedule(world);
+    const {text} = (await mailsTo(world, member.email)).find(
+      ({subject}) => subject === 'It is time to renew',
+    );
+    expect(text.includes('No longer offered')).toBe(says);
+  },
+);

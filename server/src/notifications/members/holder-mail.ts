@@ -14,7 +14,7 @@ export class HolderMail {
     private readonly mailer: Mailer,
   ) {}
 
-  /** Sends nothing for a sale made on site or a deleted account. */
+  /** Sends nothing for a deleted account. */
   async send(
     accountId: string | null,
     write: (language: Language) => Letter | Promise<Letter>,

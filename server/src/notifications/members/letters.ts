@@ -92,11 +92,14 @@ function whoAndWhere(
   return [beneficiaryName, names.join(' · ')];
 }
 
+export type Ending = Subscription & {isOnSale: boolean};
+
 export function endingLetter(
-  ending: readonly Subscription[],
+  ending: readonly Ending[],
   language: Language,
 ): Letter {
   const t = memberTexts(language);
+  const offSale: Fact = [t('renewal'), t('offSale')];
   return {
     language,
     subject: t('endingSubject'),
@@ -104,6 +107,7 @@ export function endingLetter(
     facts: ending.flatMap((each): Fact[] => [
       whoAndWhere(each, language),
       [t('lastDay'), writeDate(each.endDate, language, 'long')],
+      ...(each.isOnSale ? [] : [offSale]),
     ]),
   };
 }

@@ -4,6 +4,7 @@ import {isEndingSoon} from '@douz/domain/rules/subscriptions';
 import {Injectable} from '@nestjs/common';
 import {eq, inArray} from 'drizzle-orm';
 import {accountWithId} from '../../accounts/account.queries';
+import {isOnSale} from '../../catalogue/plan.queries';
 import {Database} from '../../database/database';
 import {onlyRow} from '../../database/rows';
 import {invoices, type InvoiceRow} from '../../invoices/invoices.tables';
@@ -22,6 +23,7 @@ import {
   endingLetter,
   receiptLetter,
   refundLetter,
+  type Ending,
 } from './letters';
 import {memberTexts} from './member.texts';
 
@@ -37,8 +39,11 @@ export class MemberMail {
   ) {}
 
   @OnJob('mail_receipt')
-  async receipt({orderId}: JobPayloads['mail_receipt']): Promise<void> {
-    const {accountId, receiptId} = await this.orders.withId(orderId);
+  async receipt({
+    orderId,
+    accountId,
+  }: JobPayloads['mail_receipt']): Promise<void> {
+    const {receiptId} = await this.orders.withId(orderId);
     await this.holders.send(accountId, async language => {
       const receipts = await this.documents([found(receiptId)]);
       return this.attaching(
@@ -72,8 +77,15 @@ export class MemberMail {
   @OnJob('mail_ending_soon')
   async endingSoon(job: JobPayloads['mail_ending_soon']): Promise<void> {
     const moment = this.clock.read();
-    const held = await this.stillOwn(job, moment);
-    const ending = held.filter(each => isEndingSoon(each, moment.today));
+    const ending: Ending[] = [];
+    for (const held of await this.stillOwn(job, moment)) {
+      if (isEndingSoon(held, moment.today)) {
+        ending.push({
+          ...held,
+          isOnSale: await isOnSale(this.db, held, moment.now),
+        });
+      }
+    }
     if (ending.length > 0) {
       await this.holders.send(job.accountId, language =>
         endingLetter(ending, language),

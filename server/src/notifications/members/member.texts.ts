@@ -26,6 +26,9 @@ export const memberTexts = defineTexts({
     ending:
       'Renew in the Douz app, under Registrations, by the last day shown below to keep your slots.',
     lastDay: 'Last day',
+    renewal: 'Renewal',
+    offSale:
+      'No longer offered. Choose another plan or other slots in the app.',
 
     cancelledSubject: 'Subscription cancelled',
     cancelled:
@@ -61,6 +64,9 @@ export const memberTexts = defineTexts({
     ending:
       'Pour garder vos créneaux, renouvelez dans l’application Douz, rubrique Inscriptions, au plus tard le dernier jour indiqué ci-dessous.',
     lastDay: 'Dernier jour',
+    renewal: 'Renouvellement',
+    offSale:
+      'Il n’est plus proposé. Choisissez une autre formule ou d’autres créneaux dans l’application.',
 
     cancelledSubject: 'Résiliation d’abonnement',
     cancelled:
@@ -96,6 +102,8 @@ export const memberTexts = defineTexts({
     ending:
       'للاحتفاظ بمواعيدك، جدّد من قسم التسجيلات في تطبيق Douz في أجل أقصاه آخر يوم مبيَّن أدناه.',
     lastDay: 'آخر يوم',
+    renewal: 'التجديد',
+    offSale: 'لم يعد متاحًا. اختر باقة أخرى أو مواعيد أخرى في التطبيق.',
 
     cancelledSubject: 'إلغاء اشتراك',
     cancelled:

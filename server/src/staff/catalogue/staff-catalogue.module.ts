@@ -1,4 +1,5 @@
 import {Module} from '@nestjs/common';
+import {MemberMailModule} from '../../notifications/members/member-mail.module';
 import {ActivitiesController} from './activities/activities.controller';
 import {ActivitiesService} from './activities/activities.service';
 import {CatalogueEditor} from './catalogue-editor';
@@ -15,6 +16,7 @@ import {SlotsController} from './slots/slots.controller';
 import {SlotsService} from './slots/slots.service';
 
 @Module({
+  imports: [MemberMailModule],
   controllers: [
     ActivitiesController,
     FacilitiesController,

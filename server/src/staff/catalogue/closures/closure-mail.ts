@@ -3,11 +3,11 @@ import {formatsIn} from '@douz/domain/format/formats';
 import type {Period} from '@douz/domain/rules/calendar';
 import {Injectable} from '@nestjs/common';
 import {eq} from 'drizzle-orm';
-import {accounts} from '../../../accounts/accounts.tables';
 import {closures, facilities} from '../../../catalogue/catalogue.tables';
 import {Database} from '../../../database/database';
+import {onlyRow} from '../../../database/rows';
 import {OnJob} from '../../../jobs/on-job';
-import {Mailer} from '../../../notifications/mailer';
+import {HolderMail} from '../../../notifications/members/holder-mail';
 import {closureTexts} from './closure.texts';
 
 /** It carries the days, since a lifted closure has no row left. */
@@ -28,7 +28,7 @@ declare module '../../../jobs/enqueue' {
 export class ClosureMail {
   constructor(
     private readonly db: Database,
-    private readonly mailer: Mailer,
+    private readonly holders: HolderMail,
   ) {}
 
   @OnJob('mail_closure_added')
@@ -47,37 +47,32 @@ export class ClosureMail {
     return this.send('lifted', news);
   }
 
-  private async send(
+  private send(
     event: 'closed' | 'lifted',
     news: ClosureNews,
     reasons?: Localized,
   ): Promise<void> {
-    const {email, fullName, language} = accounts;
-    const [holder] = await this.db
-      .select({email, fullName, language, facilityNames: facilities.names})
-      .from(accounts)
-      .innerJoin(facilities, eq(facilities.id, news.facilityId))
-      .where(eq(accounts.id, news.accountId));
-    if (!holder) {
-      return;
-    }
-    const t = closureTexts(holder.language);
-    const format = formatsIn(holder.language);
-    const values = {
-      facility: format.name(holder.facilityNames),
-      from: format.date(news.startDate, 'withWeekday'),
-      to: format.date(news.endDate, 'withWeekday'),
-    };
-    const length = news.startDate === news.endDate ? 'Day' : 'Days';
-    await this.mailer.send(holder.email, {
-      language: holder.language,
-      subject: t(`${event}Subject`, values),
-      paragraphs: [
-        t('greeting', {name: holder.fullName}),
-        t(`${event}${length}`, values),
-        t(`${event}Note`, values),
-      ],
-      facts: reasons && [[t('reason'), format.name(reasons)]],
+    return this.holders.send(news.accountId, async language => {
+      const {names} = onlyRow(
+        await this.db
+          .select()
+          .from(facilities)
+          .where(eq(facilities.id, news.facilityId)),
+      );
+      const t = closureTexts(language);
+      const format = formatsIn(language);
+      const values = {
+        facility: format.name(names),
+        from: format.date(news.startDate, 'withWeekday'),
+        to: format.date(news.endDate, 'withWeekday'),
+      };
+      const length = news.startDate === news.endDate ? 'Day' : 'Days';
+      return {
+        language,
+        subject: t(`${event}Subject`, values),
+        paragraphs: [t(`${event}${length}`, values), t(`${event}Note`, values)],
+        facts: reasons && [[t('reason'), format.name(reasons)]],
+      };
     });
   }
 }

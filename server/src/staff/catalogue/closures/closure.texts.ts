@@ -2,7 +2,6 @@ import {defineTexts} from '../../../notifications/texts';
 
 export const closureTexts = defineTexts({
   en: {
-    greeting: 'Hello {{name}},',
     closedSubject: 'Temporary closure: {{facility}}',
     closedDay: 'Your facility, {{facility}}, is closed on {{from}}.',
     closedDays:
@@ -17,7 +16,6 @@ export const closureTexts = defineTexts({
     liftedNote: 'Your facility, {{facility}}, is open at its usual hours.',
   },
   fr: {
-    greeting: 'Bonjour {{name}},',
     closedSubject: 'Fermeture temporaire : {{facility}}',
     closedDay: 'Votre centre, {{facility}}, est fermé le {{from}}.',
     closedDays:
@@ -32,7 +30,6 @@ export const closureTexts = defineTexts({
       'Votre centre, {{facility}}, est ouvert aux horaires habituels.',
   },
   ar: {
-    greeting: 'مرحبًا {{name}}،',
     closedSubject: 'إغلاق مؤقت: {{facility}}',
     closedDay: 'مركزكم، {{facility}}، مغلق يوم {{from}}.',
     closedDays: 'مركزكم، {{facility}}، مغلق من {{from}} إلى غاية {{to}}.',
