@@ -43,9 +43,20 @@ async function close(
   which: SQL | undefined,
   outcome: Partial<OrderRow>,
 ): Promise<void> {
-  const closed = db
-    .$with('closed')
-    .as(db.update(orders).set(outcome).where(which).returning({id: orders.id}));
+  // In one order, since the tidying job and a sale can both be closing a family's.
+  const locked = db
+    .select({id: orders.id})
+    .from(orders)
+    .where(which)
+    .orderBy(orders.id)
+    .for('no key update');
+  const closed = db.$with('closed').as(
+    db
+      .update(orders)
+      .set(outcome)
+      .where(sql`${orders.id} = any(array${locked})`)
+      .returning({id: orders.id}),
+  );
   await db
     .with(closed)
     .update(subscriptions)

@@ -1,9 +1,7 @@
-import {sql} from 'drizzle-orm';
 import type {Transaction} from '../../database/database';
+import {lockName} from '../../database/named-lock';
 
 /** Edits and imports take turns, since their rules span many rows. Sales never wait for it. */
-export async function lockCatalogue(tx: Transaction): Promise<void> {
-  await tx.execute(
-    sql`select pg_advisory_xact_lock(hashtext('douz catalogue'))`,
-  );
+export function lockCatalogue(tx: Transaction): Promise<void> {
+  return lockName(tx, 'catalogue');
 }

@@ -1,9 +1,10 @@
 import type {StaffDetails} from '@douz/domain/contracts/staff';
 import {found, Refusal} from '@douz/domain/failures/refusal';
 import {rolesManagedBy} from '@douz/domain/rules/staff';
-import {eq, isNotNull, ne, or, sql} from 'drizzle-orm';
+import {eq, isNotNull, ne, or} from 'drizzle-orm';
 import type {Transaction} from '../../database/database';
 import {breaksConstraint} from '../../database/errors';
+import {lockName} from '../../database/named-lock';
 import {checkWorksAt, type StaffCaller} from '../staff-caller';
 import {staff} from '../staff.tables';
 import {enabledStaff, type StaffRow} from './staff.queries';
@@ -26,7 +27,7 @@ export async function lockColleague(
   caller: StaffCaller,
   id: string,
 ): Promise<StaffRow> {
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtext('douz team'))`);
+  await lockName(tx, 'team');
   const [row] = await tx
     .select()
     .from(staff)
