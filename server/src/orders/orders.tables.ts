@@ -19,7 +19,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import {accounts, language} from '../accounts/accounts.tables';
-import {facilityRef, plans, promotions} from '../catalogue/catalogue.tables';
+import {plans, promotions} from '../catalogue/catalogue.tables';
 import {instant, primaryId} from '../database/columns';
 import {staff} from '../staff/staff.tables';
 
@@ -38,7 +38,8 @@ export const orders = pgTable(
     staffId: uuid().references(() => staff.id),
     idempotencyKey: text().notNull(),
     requestFingerprint: text().notNull(),
-    facilityId: facilityRef(),
+    // No foreign key: its plan has one, and deleting a facility would read every order.
+    facilityId: uuid().notNull(),
     planId: uuid()
       .notNull()
       .references(() => plans.id),

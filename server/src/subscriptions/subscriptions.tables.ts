@@ -76,6 +76,11 @@ export const subscriptions = pgTable(
     index('subscriptions_ending')
       .on(table.endDate)
       .where(sql`status = 'active'`),
+    // With `seats`, it finds every subscription that ever had a slot.
+    index('subscriptions_unseated')
+      .using('gin', table.slotIds)
+      .with({fastupdate: false})
+      .where(sql`status = 'cancelled' or beneficiary_id is null`),
     uniqueIndex('subscriptions_one_successor')
       .on(table.renewedFromId)
       .where(sql`renewed_from_id is not null and status <> 'cancelled'`),

@@ -22,6 +22,7 @@ export const auditEntries = pgTable(
   },
   table => [
     index('audit_entries_at').on(table.at),
+    index('audit_entries_action').on(table.action),
     index('audit_entries_facility').on(table.facilityId, table.id),
     index('audit_entries_staff').on(table.staffId, table.id),
   ],

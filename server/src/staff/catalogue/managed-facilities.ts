@@ -42,16 +42,18 @@ function readPlans(
     .orderBy(plans.durationMonths, plans.slotsPerWeek, plans.id);
 }
 
+// Not `exists`, which the planner may answer by reading either table whole.
+const slotWasSold = sql<boolean>`coalesce(
+  (select true from seats where slot_id = slots.id order by held_until limit 1),
+  (select count(*) > 0 from subscriptions
+    where slot_ids @> array[slots.id] and (status = 'cancelled' or beneficiary_id is null))
+)`;
+
 async function readSlots(
   db: Queryable,
   {now}: Moment,
   facilityId: string | null,
 ): Promise<ManagedSlot[]> {
-  const sales = await db
-    .selectDistinct({slotId: sql<string>`unnest(${subscriptions.slotIds})`})
-    .from(subscriptions)
-    .where(ofFacility(subscriptions.facilityId, facilityId));
-  const soldIds = new Set(sales.map(sale => sale.slotId));
   const offering = db
     .select({planId: planSlots.planId})
     .from(planSlots)
@@ -60,13 +62,12 @@ async function readSlots(
     .select({
       ...withArchived(getTableColumns(slots)),
       booked: seatsTakenAt(toIso(now)),
+      sold: slotWasSold,
       planIds: sql<string[]>`array${offering}`,
     })
     .from(slots)
     .where(ofFacility(slots.facilityId, facilityId));
-  return rows
-    .map(slot => ({...slot, sold: soldIds.has(slot.id)}))
-    .sort(byWeekOrder);
+  return rows.sort(byWeekOrder);
 }
 
 /** With their lists left empty. */
