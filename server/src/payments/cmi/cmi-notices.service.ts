@@ -2,7 +2,7 @@ import type {PaymentReturn} from '@douz/domain/contracts/orders';
 import {found} from '@douz/domain/failures/refusal';
 import {toCentimes} from '@douz/domain/rules/money';
 import {Inject, Injectable} from '@nestjs/common';
-import {and, eq} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 import * as z from 'zod';
 import {Database} from '../../database/database';
 import {failOrder} from '../../orders/order-state';
@@ -102,15 +102,12 @@ export class CmiNoticesService {
       return undefined;
     }
     const [attempt] = await this.db
-      .select({order: orders})
+      .select({order: orders, okUrl: cmiAttempts.okUrl})
       .from(cmiAttempts)
       .innerJoin(orders, eq(orders.id, cmiAttempts.orderId))
-      .where(
-        and(
-          eq(cmiAttempts.oid, notice.oid),
-          eq(cmiAttempts.okUrl, notice.okurl),
-        ),
-      );
-    return attempt && {...notice, ...attempt};
+      .where(eq(cmiAttempts.oid, notice.oid));
+    return attempt?.okUrl === notice.okurl
+      ? {...notice, order: attempt.order}
+      : undefined;
   }
 }
