@@ -4,7 +4,9 @@ import {Client, DatabaseError, escapeIdentifier} from 'pg';
 
 const DEFAULT_URL = 'postgres://postgres:postgres@127.0.0.1:5432/douz_dev';
 const ENV_FILE = new URL('../../.env', import.meta.url);
-const NO_SUCH_DATABASE = '3D000';
+const NO_SUCH_DATABASE = ['3D000'];
+// The second is for two that are being created at the same moment.
+const DATABASE_EXISTS = ['42P04', '23505'];
 
 /** `DATABASE_URL` from the environment or `.env`, else the local default. */
 export function devDatabaseUrl(): string {
@@ -51,16 +53,17 @@ async function run(url: string, statement: string): Promise<void> {
 const administer = (url: string, statement: string) =>
   run(siblingUrl(url, 'postgres'), statement);
 
+const hasCode = (error: unknown, codes: string[]) =>
+  error instanceof DatabaseError && codes.includes(error.code ?? '');
+
 export async function createDatabaseIfMissing(url: string): Promise<void> {
-  await run(url, 'select').catch((error: Error) => {
-    if (
-      error.cause instanceof DatabaseError &&
-      error.cause.code === NO_SUCH_DATABASE
-    ) {
-      return administer(url, `create database ${nameOf(url)}`);
-    }
-    throw error;
-  });
+  await run(url, 'select')
+    .catch((error: Error) =>
+      hasCode(error.cause, NO_SUCH_DATABASE)
+        ? administer(url, `create database ${nameOf(url)}`)
+        : Promise.reject(error),
+    )
+    .catch(error => hasCode(error, DATABASE_EXISTS) || Promise.reject(error));
 }
 
 /** A database of its own beside the dev one: empty, or a copy of `templateUrl`. */

@@ -6,6 +6,7 @@ import {actAsMember, logIn} from '../src/backstage/member';
 import {serverBackstage} from '../src/backstage/server-backstage';
 import {readClock} from '../src/backstage/time';
 import {createScratchDatabase, dropDatabase} from '../src/database';
+import {familyHolder} from '../src/sample/logins';
 import {freePort} from '../src/server/loopback';
 import {fromRoot} from '../src/web/folders';
 
@@ -36,23 +37,31 @@ function runServerCommand(env) {
   return {exitCode, interrupt, printed};
 }
 
+async function missingDatabase() {
+  const url = await createScratchDatabase();
+  await dropDatabase(url);
+  onTestFinished(() => dropDatabase(url));
+  return url;
+}
+
+async function placeServerOn(DATABASE_URL) {
+  const env = {
+    DATABASE_URL,
+    PORT: await freePort(),
+    DEV_PORT: await freePort(),
+  };
+  const controlsUrl = `http://127.0.0.1:${env.DEV_PORT}`;
+  const apiUrl = `http://127.0.0.1:${env.PORT}`;
+  return {env, controlsUrl, backstage: serverBackstage({apiUrl, controlsUrl})};
+}
+
 test(
   'creates and seeds its database once, and answers the dev controls',
   SLOW,
   async () => {
-    const DATABASE_URL = await createScratchDatabase();
-    await dropDatabase(DATABASE_URL);
-    onTestFinished(() => dropDatabase(DATABASE_URL));
-    const env = {
-      DATABASE_URL,
-      PORT: await freePort(),
-      DEV_PORT: await freePort(),
-    };
-    const controlsUrl = `http://127.0.0.1:${env.DEV_PORT}`;
-    const backstage = serverBackstage({
-      apiUrl: `http://127.0.0.1:${env.PORT}`,
-      controlsUrl,
-    });
+    const {env, controlsUrl, backstage} = await placeServerOn(
+      await missingDatabase(),
+    );
     const controls = axios.create({
       baseURL: controlsUrl,
       proxy: false,
@@ -103,6 +112,30 @@ test(
 
     await runServerCommand(env).printed('Test logins');
     expect((await holder.http.get('/invoices')).data).toEqual(invoices);
+  },
+);
+
+test(
+  'two started together on one database share its samples and its inbox',
+  SLOW,
+  async () => {
+    const url = await missingDatabase();
+    const servers = [await placeServerOn(url), await placeServerOn(url)];
+    await Promise.all(
+      servers.map(({env}) => runServerCommand(env).printed('Test logins')),
+    );
+
+    await servers[0].backstage.http.post('/auth/otp', {
+      identifier: familyHolder.email,
+    });
+    for (const {backstage} of servers) {
+      expect(await backstage.inbox()).toContainEqual(
+        expect.objectContaining({
+          to: familyHolder.email,
+          text: expect.stringMatching(/\s\d{6}\s/),
+        }),
+      );
+    }
   },
 );
 

@@ -18,3 +18,15 @@ export async function portFor(
     getPort({host: LOOPBACK, port: USUAL_PORTS[setting]})
   );
 }
+
+/** A phone forwards the usual ports as a set. A server on another port leaves them to it. */
+export async function processorPortsBeside(apiPort: number) {
+  const choose = (setting: keyof typeof USUAL_PORTS) =>
+    apiPort === USUAL_PORTS.PORT || process.env[setting]
+      ? portFor(setting)
+      : undefined;
+  return {
+    cmi: await choose('CMI_PAGE_PORT'),
+    fatourati: await choose('FATOURATI_PAGE_PORT'),
+  };
+}

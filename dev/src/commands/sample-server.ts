@@ -1,21 +1,20 @@
 import type {ServerAddresses} from '../backstage/server-backstage';
 import {createDatabaseIfMissing, devDatabaseUrl} from '../database';
+import {journalOf} from '../inbox/journal';
 import type {DevServerOptions} from '../server/dev-server';
 import {keep} from './lifetime';
-import {portFor} from './ports';
+import {portFor, processorPortsBeside} from './ports';
 
 /** Reads the settings, once the database is known to answer. */
 export async function serverOptions() {
   const databaseUrl = devDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
+  const port = await portFor('PORT');
   return {
     databaseUrl,
-    port: await portFor('PORT'),
+    port,
     controlsPort: await portFor('DEV_PORT'),
-    processorPorts: {
-      cmi: await portFor('CMI_PAGE_PORT'),
-      fatourati: await portFor('FATOURATI_PAGE_PORT'),
-    },
+    processorPorts: await processorPortsBeside(port),
   };
 }
 
@@ -27,5 +26,6 @@ export async function startSampleServer(
   const {startDevServer} = await import('../server/dev-server');
 
   await keep(seedIfEmpty(options.databaseUrl));
-  return (await keep(startDevServer(options))).addresses;
+  const messageStore = journalOf(options.databaseUrl);
+  return (await keep(startDevServer({...options, messageStore}))).addresses;
 }

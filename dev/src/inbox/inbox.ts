@@ -1,18 +1,22 @@
 import {startKannel} from './kannel';
-import type {Mailbox} from './message';
+import type {Mailbox, Message, MessageStore} from './message';
 import {startSmtp} from './smtp';
 
+function inMemory(): MessageStore {
+  const kept: Message[] = [];
+  return {keep: message => kept.push(message), messages: () => [...kept]};
+}
+
 /** Receives the server's e-mails by SMTP and its texts by Kannel's protocol. */
-export async function startInbox() {
-  const mailbox: Mailbox = {messages: [], isDown: false};
+export async function startInbox({keep, messages} = inMemory()) {
+  const mailbox: Mailbox = {keep, isDown: false};
   const [smtp, kannel] = await Promise.all([
     startSmtp(mailbox),
     startKannel(mailbox),
   ]);
   return {
     env: {...smtp.env, ...kannel.env},
-    /** Oldest first. */
-    messages: () => [...mailbox.messages],
+    messages,
     setDown(isDown: boolean): void {
       mailbox.isDown = isDown;
     },

@@ -28,7 +28,7 @@ function sendSms(
     coding === '2' && charset === 'UTF-8'
       ? text.slice(0, LONGEST_TEXT)
       : text.replace(/[^ -~]/g, '?');
-  mailbox.messages.push({channel: 'sms', to, text: sent, attachments: []});
+  mailbox.keep({channel: 'sms', to, text: sent, attachments: []});
   return [202, '0: Accepted for delivery'];
 }
 

@@ -9,8 +9,13 @@ export interface Message {
   attachments: {filename?: string; content: Buffer}[];
 }
 
+export interface MessageStore {
+  keep: (message: Message) => void;
+  /** Oldest first. */
+  messages: () => Message[];
+}
+
 /** What the mail and SMS stand-ins share. */
-export interface Mailbox {
-  messages: Message[];
+export interface Mailbox extends Pick<MessageStore, 'keep'> {
   isDown: boolean;
 }

@@ -27,7 +27,7 @@ export async function startSmtp(mailbox: Mailbox) {
     onData(stream, {envelope}, done) {
       simpleParser(stream).then(({subject, text = '', html, attachments}) => {
         for (const {address: to} of envelope.rcptTo) {
-          mailbox.messages.push({
+          mailbox.keep({
             channel: 'email',
             to,
             subject,

@@ -1,9 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {toCentimes} from '@douz/domain/rules/money';
-import {MINUTE} from '@douz/domain/rules/time';
+import {MINUTE, type Instant} from '@douz/domain/rules/time';
 import {facilities} from '@douz/server/catalogue/catalogue.tables';
 import {Database} from '@douz/server/database/database';
 import {migrateDatabase} from '@douz/server/database/migrate';
+import {lockName} from '@douz/server/database/named-lock';
 import {SettlementService} from '@douz/server/payments/settlement.service';
 import {hashPassword} from '@douz/server/secrets/passwords';
 import {staff} from '@douz/server/staff/staff.tables';
@@ -11,6 +12,7 @@ import {drizzle} from 'drizzle-orm/node-postgres';
 import type {CardPayer} from '../backstage/backstage';
 import {readClock} from '../backstage/time';
 import {awaitDelivery} from '../inbox/delivery';
+import {clearJournal} from '../inbox/journal';
 import {playHistory} from '../sample/history';
 import {SAMPLE_PASSWORD} from '../sample/logins';
 import {sampleNetwork} from '../sample/network';
@@ -46,24 +48,7 @@ export async function seedNetwork({
   });
 }
 
-async function isEmpty(databaseUrl: string): Promise<boolean> {
-  const db = drizzle(databaseUrl);
-  try {
-    return (await db.$count(facilities)) + (await db.$count(staff)) === 0;
-  } finally {
-    await db.$client.end();
-  }
-}
-
-/** Migrates, and loads the samples into a database with no facility and no staff. */
-export async function seedIfEmpty(
-  databaseUrl: string,
-  now = Date.now(),
-): Promise<void> {
-  await migrateDatabase(databaseUrl);
-  if (!(await isEmpty(databaseUrl))) {
-    return;
-  }
+async function loadSamples(databaseUrl: string, now: Instant): Promise<void> {
   // A server of its own: nobody else meets its clock in the past, or its mail.
   const seeder = await startDevServer({
     databaseUrl,
@@ -77,4 +62,23 @@ export async function seedIfEmpty(
   } finally {
     await seeder.stop();
   }
+}
+
+/** Migrates, and loads the samples into a database with no facility and no staff. */
+export async function seedIfEmpty(
+  databaseUrl: string,
+  now = Date.now(),
+): Promise<void> {
+  await migrateDatabase(databaseUrl);
+  const db = drizzle(databaseUrl);
+  await db
+    .transaction(async tx => {
+      // Of two servers that start together, one waits for the other's samples.
+      await lockName(tx, 'samples');
+      if ((await tx.$count(facilities)) + (await tx.$count(staff)) === 0) {
+        clearJournal(databaseUrl);
+        await loadSamples(databaseUrl, now);
+      }
+    })
+    .finally(() => db.$client.end());
 }

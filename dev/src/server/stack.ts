@@ -2,6 +2,7 @@ import {createServer} from '@douz/server/create-server';
 import {migrateDatabase} from '@douz/server/database/migrate';
 import {readSettings} from '@douz/server/settings/settings';
 import {SettableClock} from '../clock';
+import type {MessageStore} from '../inbox/message';
 import {freePort, LOOPBACK} from './loopback';
 import {startStandIns, type ProcessorPorts} from './stand-ins';
 
@@ -11,6 +12,8 @@ export interface StackOptions {
   port?: number;
   processorPorts?: ProcessorPorts;
   clock?: SettableClock;
+  /** Its own, in memory, by default. */
+  messageStore?: MessageStore;
   /** Settings to add or, with `undefined`, to take away. */
   env?: NodeJS.ProcessEnv;
 }
@@ -21,7 +24,10 @@ export type Stack = Awaited<ReturnType<typeof startStack>>;
 export async function startStack(options: StackOptions) {
   const {databaseUrl, clock = new SettableClock()} = options;
   await migrateDatabase(databaseUrl);
-  const standIns = await startStandIns(options.processorPorts);
+  const standIns = await startStandIns(
+    options.processorPorts,
+    options.messageStore,
+  );
   const port = options.port ?? (await freePort());
   const url = `http://${LOOPBACK}:${port}`;
   const env = {

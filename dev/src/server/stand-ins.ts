@@ -1,4 +1,5 @@
 import {startInbox} from '../inbox/inbox';
+import type {MessageStore} from '../inbox/message';
 import {startCmi} from '../processors/cmi';
 import {startFatourati} from '../processors/fatourati';
 import {operatorEnv} from './operator';
@@ -7,8 +8,11 @@ import {operatorEnv} from './operator';
 export type ProcessorPorts = {cmi?: number; fatourati?: number};
 
 /** Everything that the server calls, and the settings that point it there. */
-export async function startStandIns(ports: ProcessorPorts = {}) {
-  const inbox = await startInbox();
+export async function startStandIns(
+  ports: ProcessorPorts = {},
+  messageStore?: MessageStore,
+) {
+  const inbox = await startInbox(messageStore);
   const cmi = await startCmi(ports.cmi);
   const fatourati = await startFatourati(ports.fatourati);
   return {
