@@ -34,6 +34,7 @@ test.each([
   ['en', ['Adam', 'Yasmine'], 'Adam and Yasmine'],
   ['fr', ['Adam', 'Lina', 'Yasmine'], 'Adam, Lina et Yasmine'],
   ['ar', ['آدم', 'لينا', 'ياسمين'], 'آدم ولينا وياسمين'],
+  ['ar', ['آدم', 'Lina'], 'آدم و\u00a0Lina'],
 ])('in %s, the names %j are "%s"', (language, names, written) => {
   expect(formatsIn(language).names(names)).toBe(written);
 });

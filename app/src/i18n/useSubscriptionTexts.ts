@@ -36,12 +36,12 @@ export function useSubscriptionTexts() {
     hours: ({start, end}: WeeklyTime) => format.ltr(`${start}–${end}`),
     period: ({startDate, endDate}: Period) =>
       `${format.date(startDate)} – ${format.date(endDate)}`,
-    party([first, ...others]: Group<Subscription>) {
-      const name = first.beneficiaryName;
-      const second = others[0]?.beneficiaryName;
-      return second
-        ? t('subscription.party', {name, second, count: others.length})
-        : name;
+    /** Two are both named. Of more, the rest are counted. */
+    party(members: Group<Subscription>) {
+      const name = members[0].beneficiaryName;
+      const names = format.names(members.map(each => each.beneficiaryName));
+      const count = members.length - 1;
+      return count > 0 ? t('subscription.party', {name, names, count}) : name;
     },
   };
 }

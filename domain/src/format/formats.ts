@@ -7,13 +7,18 @@ import {channelOf} from '../rules/sign-in';
 import type {Instant, Zone} from '../rules/time';
 import {readablePhone} from '../text/phone';
 
-const AND = {en: ' and ', fr: ' et ', ar: ' و'};
+const AND = {en: ' and ', fr: ' et '};
+
+/** Arabic's "and" is joined to its word, but would read as part of a Latin one. */
+const arabicAnd = (name: string) =>
+  /^[\u0600-\u077f]/.test(name) ? `و${name}` : `و\u00a0${name}`;
 
 /** `Adam, Lina and Yasmine`. Hermes has no `Intl.ListFormat`. */
 function writeNames(names: readonly string[], language: Language): string {
-  // Arabic repeats its "and" where the others put a comma.
-  const between = language === 'ar' ? AND.ar : ', ';
-  return [names.slice(0, -1).join(between), names.at(-1)]
+  if (language === 'ar') {
+    return [names[0], ...names.slice(1).map(arabicAnd)].join(' ');
+  }
+  return [names.slice(0, -1).join(', '), names.at(-1)]
     .filter(Boolean)
     .join(AND[language]);
 }
