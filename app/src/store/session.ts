@@ -50,12 +50,3 @@ export async function eraseSecrets(): Promise<void> {
   const {storage, secureStorage} = getDevice();
   await Promise.all([storage.removeItem(MARK_KEY), secureStorage.clear()]);
 }
-
-/** For a store that holds the family's data in memory. */
-export function onSignOut(forget: () => void): () => void {
-  return useSession.subscribe((session, before) => {
-    if (session.ended && before.token) {
-      forget();
-    }
-  });
-}

@@ -1,6 +1,5 @@
 import {useWindowDimensions} from 'react-native';
-
-const ROOMY_WIDTH = 360;
+import {ROOMY_WIDTH} from './metrics';
 
 /** On a small phone or with large text, a row has no room for a column at its end. */
 export function useIsCramped(): boolean {

@@ -1,11 +1,10 @@
 import {clsx} from 'clsx';
 import {Pressable, ScrollView} from 'react-native';
-import {Icon, type Glyph} from '../Icon/Icon';
 import {Text} from '../Text/Text';
 
 interface Props<Value> {
   label: string;
-  options: readonly {value: Value; label: string; glyph?: Glyph}[];
+  options: readonly {value: Value; label: string}[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -31,12 +30,9 @@ export function Chips<Value>({label, options, value, onChange}: Props<Value>) {
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
             className={clsx(
-              'min-h-11 flex-row items-center gap-2 rounded-full border px-4 active:opacity-70',
+              'min-h-11 flex-row items-center rounded-full border px-4 active:opacity-70',
               isChosen ? 'border-action bg-action' : 'border-hairline bg-card',
             )}>
-            {option.glyph && (
-              <Icon glyph={option.glyph} size={18} colour={ink} />
-            )}
             <Text variant="title" colour={ink}>
               {option.label}
             </Text>

@@ -1,21 +1,18 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {View} from 'react-native';
-import type {Glyph} from '../Icon/Icon';
-import {IconDisc} from '../Icon/IconDisc';
 import {Text} from '../Text/Text';
 
 interface Props extends PropsWithChildren {
-  art?: ReactNode;
-  glyph?: Glyph;
+  art: ReactNode;
   title: string;
   message?: string;
 }
 
 /** A picture, a sentence and, as children, what to do next. */
-export function EmptyState({art, glyph, title, message, children}: Props) {
+export function EmptyState({art, title, message, children}: Props) {
   return (
     <View className="grow items-center justify-center gap-4 py-6">
-      {art ?? (glyph && <IconDisc glyph={glyph} tone="violet" size={72} />)}
+      {art}
       <View className="w-full max-w-80 gap-2">
         <Text variant="heading" centred>
           {title}

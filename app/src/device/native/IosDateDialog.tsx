@@ -33,7 +33,7 @@ export function IosDateDialog({
         onAccessibilityEscape={onCancel}>
         <Pressable accessible={false} className="flex-1" onPress={onCancel} />
         <View
-          className="w-full max-w-[450px] self-center rounded-t-3xl bg-sheet px-5 pt-5"
+          className="column rounded-t-3xl bg-sheet px-5 pt-5"
           style={{paddingBottom: insets.bottom + 8}}>
           <Text variant="heading" centred>
             {label}

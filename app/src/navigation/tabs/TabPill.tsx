@@ -3,11 +3,9 @@ import type {PropsWithChildren} from 'react';
 import {Pressable, StyleSheet, useWindowDimensions} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {Text} from '../../components/Text/Text';
-import {MOTION_MS} from '../../theme/metrics';
+import {MOTION_MS, ROOMY_WIDTH} from '../../theme/metrics';
 
 const WIDEST_LABEL = 120;
-/** On a narrower phone, the longest label leaves no room for its icon. */
-const ROOMY_WIDTH = 360;
 
 interface Props extends PropsWithChildren {
   label: string;
@@ -17,6 +15,7 @@ interface Props extends PropsWithChildren {
 
 /** An icon that widens into an ink pill with its label when it is chosen. */
 export function TabPill({label, selected, onPress, children}: Props) {
+  // On a narrow phone, the longest label leaves no room for its icon.
   const hasIcon = useWindowDimensions().width >= ROOMY_WIDTH || !selected;
   const widening = useAnimatedStyle(() => ({
     maxWidth: withTiming(selected ? WIDEST_LABEL : 0, {duration: MOTION_MS}),

@@ -1,12 +1,12 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useSyncExternalStore} from 'react';
+import {useEffect} from 'react';
 import {useDevice} from '../../device/DeviceProvider';
+import {useForeground} from '../../device/useForeground';
 import {useLocked} from '../../utils/lock/useLocked';
 
 /** Whether this screen is the one in front of the member's eyes. */
 export function useOnDisplay(): boolean {
-  const {foreground} = useDevice();
-  const state = useSyncExternalStore(foreground.subscribe, foreground.current);
+  const state = useForeground();
   const isLocked = useLocked();
   return useIsFocused() && state === 'active' && !isLocked;
 }

@@ -1,9 +1,9 @@
-import {useEffect, useRef, useSyncExternalStore} from 'react';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button/Button';
 import {useSinglePress} from '../../components/Button/useSinglePress';
 import {Notice} from '../../components/Notice/Notice';
-import {useDevice} from '../../device/DeviceProvider';
+import {useForeground} from '../../device/useForeground';
 import {useLockSettings} from '../../store/lock';
 import {useBiometrics} from './useBiometrics';
 import {LockFrame} from './LockFrame';
@@ -15,8 +15,7 @@ interface Props {
 
 export function UnlockBySensor({onUnlock, onGiveUp}: Props) {
   const {t} = useTranslation();
-  const {foreground} = useDevice();
-  const state = useSyncExternalStore(foreground.subscribe, foreground.current);
+  const state = useForeground();
   const {kind, glyph, prompt} = useBiometrics();
   const failures = useLockSettings(settings => settings.biometricFailures);
 

@@ -45,7 +45,7 @@ export function OrderScreen({route}: ScreenProps<'Order'>) {
   if (!order) {
     return (
       <ScrollScreen title={t('payment.title')}>
-        <QueryView query={query}>{() => null}</QueryView>
+        <QueryView query={query} />
       </ScrollScreen>
     );
   }

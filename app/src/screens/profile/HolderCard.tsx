@@ -4,13 +4,10 @@ import {Avatar} from '../../components/Avatar/Avatar';
 import {HeroCard} from '../../components/cards/HeroCard';
 import {Text} from '../../components/Text/Text';
 import {useFormat} from '../../i18n/useFormat';
+import {useHolder} from '../../utils/hooks/beneficiaries';
 
-interface Props {
-  account: Account;
-  photoUrl?: string | null;
-}
-
-export function HolderCard({account, photoUrl}: Props) {
+export function HolderCard({account}: {account: Account}) {
+  const photoUrl = useHolder()?.photoUrl;
   const format = useFormat();
   return (
     <HeroCard>

@@ -34,12 +34,7 @@ export function ProfileTab() {
       heading={t('common.tabs.Profile')}
       backdrop={<Glow hue="lime" />}
       onRefresh={account.refetch}>
-      {account.data && (
-        <HolderCard
-          account={account.data}
-          photoUrl={family?.find(({relation}) => relation === 'self')?.photoUrl}
-        />
-      )}
+      {account.data && <HolderCard account={account.data} />}
       <View className="gap-2">
         <MenuRow
           glyph={People}

@@ -21,7 +21,7 @@ function CurrentStep({draft}: {draft: Draft}) {
   if (!offer) {
     return (
       <ScrollScreen title={t('wizard.title')}>
-        <QueryView query={query}>{() => null}</QueryView>
+        <QueryView query={query} />
       </ScrollScreen>
     );
   }

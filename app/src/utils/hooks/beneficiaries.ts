@@ -18,6 +18,10 @@ export function useBeneficiaries() {
   return useQuery({queryKey: keys.beneficiaries, queryFn: beneficiaries.list});
 }
 
+export function useHolder(): Beneficiary | undefined {
+  return useBeneficiaries().data?.find(({relation}) => relation === 'self');
+}
+
 function photoQuery({beneficiaries}: Services, url?: string | null) {
   return queryOptions({
     queryKey: [...keys.photos, url],

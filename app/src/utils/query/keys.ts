@@ -19,6 +19,10 @@ export const keys = {
   subscriptions: [SAVED, 'subscriptions'],
   subscription: (id: string) => [SAVED, 'subscriptions', id],
   invoices: [SAVED, 'invoices'],
+  linkLock: [SAVED, 'link-lock'],
+
+  biometrics: ['biometrics'],
+  pdf: (fileName: string) => ['pdf', fileName],
   position: ['position'],
   passes: ['passes'],
   quote: (basket: Basket) => ['quote', basket],

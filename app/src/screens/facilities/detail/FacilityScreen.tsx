@@ -17,7 +17,7 @@ export function FacilityScreen({route}: ScreenProps<'Facility'>) {
     <FacilityPage key={facilityId} {...{facility, offer, wishes}} />
   ) : (
     <ScrollScreen title={t('facilities.one')}>
-      <QueryView query={offer}>{() => null}</QueryView>
+      <QueryView query={offer} />
     </ScrollScreen>
   );
 }
