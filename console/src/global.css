@@ -51,6 +51,11 @@
     @apply w-full min-w-0 flex-1 self-stretch bg-transparent outline-none placeholder:font-normal placeholder:text-ink-hint;
   }
 
+  /* What is typed has its own direction, but starts where its label does. */
+  .field-input:lang(ar) {
+    @apply text-right;
+  }
+
   .popover {
     @apply max-w-[calc(100vw-1.5rem)] overflow-auto rounded-2xl border border-hairline bg-sheet p-2 shadow-floating outline-none data-[entering]:animate-fade;
   }

@@ -5,6 +5,7 @@ import type {
 } from '@douz/domain/contracts/catalogue';
 import {capitalised} from '@douz/domain/format/dates';
 import {useTranslation} from 'react-i18next';
+import {unbroken} from './unbroken';
 import {useFormat} from './useFormat';
 
 /** A band that reaches it reads "and over". */
@@ -16,7 +17,8 @@ type SlotTime = Pick<Slot, 'weekday' | 'start' | 'end'>;
 export function useCatalogueWords() {
   const {t} = useTranslation();
   const format = useFormat();
-  const times = (from: string, to: string) => format.ltr(`${from}–${to}`);
+  const times = (from: string, to: string) =>
+    format.ltr(unbroken(`${from}–${to}`));
   const day = (weekday: number) => capitalised(format.weekday(weekday));
   const slot = ({weekday, start, end}: SlotTime) =>
     `${day(weekday)} ${times(start, end)}`;

@@ -28,6 +28,7 @@ export function SearchBox({label, leadsList, className, ref, ...field}: Props) {
         ref={ref}
         role={leadsList ? 'combobox' : undefined}
         aria-expanded={leadsList}
+        dir="auto"
         placeholder={label}
         className="field-input text-ellipsis [&::-webkit-search-cancel-button]:hidden"
       />

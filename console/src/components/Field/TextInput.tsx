@@ -41,7 +41,7 @@ export function TextInput({
           ref={ref}
           dir={dir}
           placeholder={placeholder}
-          className="field-input [:lang(ar)_&]:text-right"
+          className="field-input"
         />
         {end}
       </div>

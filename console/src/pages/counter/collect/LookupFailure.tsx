@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card/Card';
 import {EmptyState} from '../../../components/State/EmptyState';
 import {FailureState} from '../../../components/State/FailureState';
+import {unbroken} from '../../../i18n/unbroken';
 import {useFormat} from '../../../i18n/useFormat';
 import {hasCode} from '../../../services/http/ApiError';
 
@@ -36,7 +37,7 @@ export function LookupFailure({error, code, onRetry}: Props) {
           glyph={place ? Buildings : SearchStatus}
           title={t(`counter.collect.${cause}.title`)}
           message={t(`counter.collect.${cause}.message`, {
-            code: ltr(groupDigits(code)),
+            code: ltr(unbroken(groupDigits(code))),
             facility: place && list([name(place.names), name(place.cityNames)]),
           })}
         />

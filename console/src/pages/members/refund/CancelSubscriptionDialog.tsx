@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Dialog} from '../../../components/Dialog/Dialog';
 import {FailureNotice} from '../../../components/State/FailureNotice';
 import {Skeleton} from '../../../components/State/Skeleton';
+import {unbroken} from '../../../i18n/unbroken';
 import {useFormat} from '../../../i18n/useFormat';
 import {useRefundOffer} from '../../../utils/hooks/money';
 import {RefundDialog} from './RefundDialog';
@@ -16,7 +17,7 @@ export function CancelSubscriptionDialog({subscription, onClose}: Props) {
   const format = useFormat();
   const {data: offer, error} = useRefundOffer(subscription.id);
   const title = t('money.refund.title', {
-    reference: format.ltr(subscription.reference),
+    reference: format.ltr(unbroken(subscription.reference)),
   });
   return offer ? (
     <RefundDialog
