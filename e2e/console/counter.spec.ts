@@ -19,23 +19,24 @@ test('a cashier takes a payment by keyboard alone', async ({
   await desk.type(`${paymentCode}\n`);
   await expect(desk.field('counter.cash.received')).toBeFocused();
   await desk.see(words(son.fullName));
-  await desk.seeFigure('counter.sale.total', amount(340));
+  await desk.seeFact('counter.sale.total', amount(340));
 
   await desk.type('50\n');
   await expect(desk.field('counter.cash.received')).toHaveAccessibleDescription(
     desk.t('counter.cash.tooLittle'),
   );
-  await desk.seeFigure('counter.cash.missing', amount(290));
+  await desk.seeFact('counter.cash.missing', amount(290));
   expect(await parent.openOrders()).toHaveLength(1);
 
   await desk.type('0\n');
   await desk.see('counter.collect.taken.title');
-  await desk.seeFigure('counter.cash.change', amount(160));
+  await desk.seeFact('counter.cash.change', amount(160));
   expect(await parent.subscriptions()).toMatchObject([
     {status: 'active'},
     {status: 'active'},
   ]);
 
+  await expect(desk.button('counter.sale.printReceipt')).toBeFocused();
   const receipt = await printed(desk, () => desk.press('Enter'));
   expect(receipt).toContain(son.fullName);
   expect(receipt).toMatch(/340[.,]00/);
@@ -88,7 +89,8 @@ test('someone registered on site by keyboard takes home a reference that the app
   await expect(desk.field('counter.cash.received')).toBeFocused();
   await desk.type('100\n');
   await desk.see('counter.register.done');
-  await desk.seeFigure('counter.cash.change', desk.format.amount(25));
+  await desk.seeFact('counter.cash.change', desk.format.amount(25));
+  await expect(desk.button('counter.sale.printReceipt')).toBeFocused();
   expect(await printed(desk, () => desk.press('Enter'))).toContain(
     'Ilyas Sefrioui',
   );

@@ -141,7 +141,7 @@ test('an operator opens a network from an empty database, and serves a family', 
     await desk.field('counter.cash.received').fill('200');
     await desk.tap('counter.cash.confirm');
     await desk.see('counter.collect.taken.title');
-    await desk.seeFigure('counter.cash.change', desk.format.amount(35));
+    await desk.seeFact('counter.cash.change', desk.format.amount(35));
     const receipt = await printed(desk, () =>
       desk.tap('counter.sale.printReceipt'),
     );

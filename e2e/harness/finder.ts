@@ -45,6 +45,7 @@ export function finderOn(page: Page, language: Language, translation: object) {
     language,
     t: i18n.t,
     format: formatsIn(language),
+    byRole,
     text,
     button,
     checkbox: byRole('checkbox'),
@@ -57,5 +58,8 @@ export function finderOn(page: Page, language: Language, translation: object) {
     tap: (...wording: Wording) => button(...wording).click(),
     see: (...wording: Wording) =>
       expect(text(...wording).first()).toBeVisible(),
+    /** The value on the same line as a label. */
+    seeFact: (key: string, value: string) =>
+      expect(text(key).locator('xpath=following::*[1]')).toHaveText(value),
   };
 }

@@ -28,11 +28,6 @@ export function appOn(page: Page, language: Language) {
     goTo: (tab: keyof typeof en.common.tabs) =>
       finder.tab(`common.tabs.${tab}`).click(),
     back: () => finder.tap('common.back'),
-    /** The value on the same line as a label. */
-    seeFact: (key: string, value: string) =>
-      expect(finder.text(key).locator('xpath=following::*[1]')).toHaveText(
-        value,
-      ),
     accessCode: ({fullName}: {fullName: string}) =>
       finder.picture('cards.code', {name: fullName}),
 

@@ -6,7 +6,7 @@ import ar from '@douz/console/translations/ar.json' with {type: 'json'};
 import en from '@douz/console/translations/en.json' with {type: 'json'};
 import fr from '@douz/console/translations/fr.json' with {type: 'json'};
 import type {Login} from '../../app/support/app';
-import {finderOn, words, type Wording} from '../../harness/finder';
+import {finderOn, type Wording} from '../../harness/finder';
 
 type Role = Parameters<Page['getByRole']>[0];
 
@@ -16,14 +16,12 @@ const BY_HAND = {delay: 60};
 /** The console, as a member of staff uses it. */
 export function deskOn(page: Page, language: Language) {
   const finder = finderOn(page, language, {ar, en, fr}[language]);
-  const pattern = (...[name, values]: Wording) =>
-    typeof name === 'string' ? words(finder.t(name, values)) : name;
   // A dialog leaves the page behind it visible, but inert.
   const byRole =
     (role: Role) =>
     (...wording: Wording) =>
-      page
-        .getByRole(role, {name: pattern(...wording)})
+      finder
+        .byRole(role)(...wording)
         .and(page.locator(':not([inert] *)'));
   const button = byRole('button');
   const tap = (...wording: Wording) =>
@@ -57,11 +55,6 @@ export function deskOn(page: Page, language: Language) {
         .or(byRole('menuitem')(...wording))
         .first()
         .click(),
-    /** The figure that follows a label. */
-    seeFigure: (key: string, value: string) =>
-      expect(
-        finder.text(key).last().locator('xpath=following::*[1]'),
-      ).toHaveText(value),
 
     async signIn({email, password}: Login) {
       await finder.field('fields.email').fill(email);

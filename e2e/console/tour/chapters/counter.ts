@@ -1,5 +1,3 @@
-import {randomInt} from 'node:crypto';
-import {inventedName} from '@douz/dev/sample/names';
 import {PROMO_CODE} from '@douz/dev/sample/network';
 import {programmes} from '@douz/dev/sample/sports';
 import {found} from '@douz/domain/failures/refusal';
@@ -37,14 +35,17 @@ export async function counter({desk, openAs, parent, watchdog, show}: Tour) {
   await show('till-empty', 'counter.till.empty');
 }
 
+// Another child each time, as one cannot hold a plan twice.
+let birthDate = '2015-04-02';
+
 export async function onSite({desk, openAs, show}: Tour) {
-  const serial = randomInt(3000);
+  birthDate = plusDays(birthDate, 1);
   await openAs('cashier', 'counter?tab=register');
   await desk.tap('counter.sale.continue');
   await show('mistakes', 'fields.problems.required');
 
-  await desk.field('fields.fullName').fill(inventedName(serial));
-  await desk.typeDate('fields.birthDate', plusDays('2011-01-01', serial));
+  await desk.field('fields.fullName').fill('Mehdi Ouazzani');
+  await desk.typeDate('fields.birthDate', birthDate);
   await desk.tap('counter.register.plan');
   await desk.pick(words(desk.format.name(programmes.football.names)));
   await desk.page.getByText(/20:00/).click();

@@ -41,6 +41,14 @@ export async function gate({
   await show('unanswered', 'gate.unanswered');
   await desk.tap('common.retry');
   await show('not-a-card', 'gate.reasons.invalid_token.title');
+
+  // As on an iPhone. A window in true full screen could not be resized.
+  await desk.page.evaluate(() => {
+    Object.defineProperty(document, 'fullscreenEnabled', {value: false});
+  });
+  await desk.tap('gate.fullScreen');
+  await scan(desk, await parent.accessToken(id));
+  await show('full-screen', 'gate.reasons.already_entered.title');
 }
 
 export async function gateKeys({

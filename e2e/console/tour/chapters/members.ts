@@ -12,7 +12,7 @@ export async function members({
   await show('start', 'members.search.start');
   await desk.search('Zzyzx');
   await show('no-match', 'members.search.none');
-  await desk.search('0600000102');
+  await desk.search('06 00 00 01 02');
   await show('matches', 'members.search.count', {count: 8});
 
   await openMember(desk, 'Salma Bennani');
