@@ -3,7 +3,6 @@ import {isUnpaid} from '@douz/domain/rules/orders';
 import {isEndingSoon} from '@douz/domain/rules/subscriptions';
 import {Injectable} from '@nestjs/common';
 import {eq, inArray} from 'drizzle-orm';
-import {accountWithId} from '../../accounts/account.queries';
 import {isOnSale} from '../../catalogue/plan.queries';
 import {Database} from '../../database/database';
 import {onlyRow} from '../../database/rows';
@@ -25,7 +24,6 @@ import {
   refundLetter,
   type Ending,
 } from './letters';
-import {memberTexts} from './member.texts';
 
 /** A job can wait for hours, so each one checks that its letter is still true. */
 @Injectable()

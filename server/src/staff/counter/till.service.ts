@@ -1,27 +1,19 @@
 import type {Till, TillQuery, Voucher} from '@douz/domain/contracts/counter';
-import type {Takings} from '@douz/domain/contracts/money';
-import {sumOf, toCentimes, toDirhams} from '@douz/domain/rules/money';
+import {toCentimes} from '@douz/domain/rules/money';
 import {Injectable} from '@nestjs/common';
 import {and, eq, inArray} from 'drizzle-orm';
 import {Database} from '../../database/database';
 import {invoices} from '../../invoices/invoices.tables';
 import {NetworkClock} from '../../time/network-clock';
 import {facilityOf} from '../facility-of';
+import {takingsOf, type Subtotal} from '../money/takings';
 import type {StaffCaller} from '../staff-caller';
 import {vouchersWhere} from './voucher.queries';
 
-const centimesOf = (vouchers: readonly Voucher[]) =>
-  sumOf(vouchers.map(({amount}) => toCentimes(amount)));
-
-function takingsOf(vouchers: readonly Voucher[]): Takings {
-  const receipts = vouchers.filter(({kind}) => kind === 'receipt');
-  const creditNotes = vouchers.filter(({kind}) => kind === 'credit_note');
-  return {
-    receipts: receipts.length,
-    received: toDirhams(centimesOf(receipts)),
-    refunded: toDirhams(centimesOf(creditNotes)),
-    net: toDirhams(centimesOf(receipts) - centimesOf(creditNotes)),
-  };
+function subtotalOf({kind, amount}: Voucher): Subtotal {
+  return kind === 'receipt'
+    ? {receipts: 1, received: toCentimes(amount), refunded: 0}
+    : {receipts: 0, received: 0, refunded: toCentimes(amount)};
 }
 
 @Injectable()
@@ -49,9 +41,18 @@ export class TillService {
     const byCashier = [...cashiers.values()]
       .map(cashier => ({
         cashier,
-        ...takingsOf(vouchers.filter(each => each.cashier?.id === cashier.id)),
+        ...takingsOf(
+          vouchers
+            .filter(each => each.cashier?.id === cashier.id)
+            .map(subtotalOf),
+        ),
       }))
       .sort((a, b) => b.net - a.net);
-    return {date, total: takingsOf(vouchers), byCashier, vouchers};
+    return {
+      date,
+      total: takingsOf(vouchers.map(subtotalOf)),
+      byCashier,
+      vouchers,
+    };
   }
 }

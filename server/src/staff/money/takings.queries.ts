@@ -2,24 +2,18 @@ import {tenders, type Tender} from '@douz/domain/contracts/invoices';
 import type {
   ReportQuery,
   SplitTakings,
-  Takings,
   TakingsReport,
 } from '@douz/domain/contracts/money';
 import {daysBetween, plusDays} from '@douz/domain/rules/calendar';
-import {sumOf, toDirhams, type Centimes} from '@douz/domain/rules/money';
 import {and, between, inArray, sql} from 'drizzle-orm';
 import {facilities} from '../../catalogue/catalogue.tables';
 import type {Queryable} from '../../database/database';
 import {invoices} from '../../invoices/invoices.tables';
 import {inScope} from '../scope';
 import {facilityColumns} from './facility-columns';
+import {takingsOf, type Subtotal} from './takings';
 
-interface Subtotal {
-  tender: Tender;
-  receipts: number;
-  received: Centimes;
-  refunded: Centimes;
-}
+type TenderSubtotal = Subtotal & {tender: Tender};
 
 /**
  * For each tender, a row per day and a row per facility. One statement reads
@@ -52,20 +46,9 @@ function subtotals(db: Queryable, query: ReportQuery) {
     .groupBy(sql`tender, grouping sets (issued_on, facility_id)`);
 }
 
-function added(rows: readonly Subtotal[]): Takings {
-  const received = sumOf(rows.map(row => row.received));
-  const refunded = sumOf(rows.map(row => row.refunded));
-  return {
-    receipts: sumOf(rows.map(row => row.receipts)),
-    received: toDirhams(received),
-    refunded: toDirhams(refunded),
-    net: toDirhams(received - refunded),
-  };
-}
-
-function split(rows: readonly Subtotal[] = []): SplitTakings {
-  const nets = rows.map(row => [row.tender, added([row]).net]);
-  return {...added(rows), netByTender: Object.fromEntries(nets)};
+function split(rows: readonly TenderSubtotal[] = []): SplitTakings {
+  const nets = rows.map(row => [row.tender, takingsOf([row]).net]);
+  return {...takingsOf(rows), netByTender: Object.fromEntries(nets)};
 }
 
 export async function takingsReport(
@@ -73,7 +56,7 @@ export async function takingsReport(
   query: ReportQuery,
 ): Promise<TakingsReport> {
   const rows = await subtotals(db, query);
-  const byKey = new Map<string, Subtotal[]>();
+  const byKey = new Map<string, TenderSubtotal[]>();
   for (const row of rows) {
     byKey.set(row.key, [...(byKey.get(row.key) ?? []), row]);
   }
@@ -89,7 +72,7 @@ export async function takingsReport(
     );
 
   return {
-    total: added(daily),
+    total: takingsOf(daily),
     byDay: Array.from({length: days}, (_, day) => {
       const date = plusDays(query.startDate, day);
       return {date, ...split(byKey.get(date))};
@@ -99,7 +82,7 @@ export async function takingsReport(
       .sort((a, b) => b.net - a.net),
     byTender: tenders.flatMap(tender => {
       const own = daily.filter(row => row.tender === tender);
-      return own.length > 0 ? {tender, ...added(own)} : [];
+      return own.length > 0 ? {tender, ...takingsOf(own)} : [];
     }),
   };
 }

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {ManagedFacility} from '@douz/domain/contracts/managed-catalogue';
+import {groupsOf} from '@douz/domain/lists/groups';
 import {WEEK_FROM_MONDAY} from '@douz/domain/rules/calendar';
 import {
   hoursFaults,
@@ -7,7 +8,7 @@ import {
 } from '@douz/domain/rules/catalogue/facilities';
 import {foldText} from '@douz/domain/text/search';
 import type {Row} from '../findings';
-import {checkAgreement, groupsOf} from '../groups';
+import {checkAgreement} from './agreement';
 import {mergedNames} from './changes';
 import type {FacilityValues} from './readers';
 import type {Revision} from './revision';

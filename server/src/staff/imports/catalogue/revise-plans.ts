@@ -4,11 +4,12 @@ import type {
   ManagedFacility,
   ManagedPlan,
 } from '@douz/domain/contracts/managed-catalogue';
+import {groupsOf, type Group} from '@douz/domain/lists/groups';
 import type {Fault} from '@douz/domain/rules/catalogue/faults';
 import {inAgeOrder, planFaults} from '@douz/domain/rules/catalogue/offer';
 import {foldText} from '@douz/domain/text/search';
 import type {Findings, Row} from '../findings';
-import {checkAgreement, groupsOf, type Group} from '../groups';
+import {checkAgreement} from './agreement';
 import {mergedNames} from './changes';
 import type {PlanValues} from './readers';
 import {reviseActivity} from './revise-activity';

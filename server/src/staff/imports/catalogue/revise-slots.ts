@@ -3,11 +3,12 @@ import type {
   ManagedFacility,
   ManagedPlan,
 } from '@douz/domain/contracts/managed-catalogue';
+import {groupsOf, type Group} from '@douz/domain/lists/groups';
 import {isLive} from '@douz/domain/rules/catalogue/faults';
 import {isSameClass, slotFaults} from '@douz/domain/rules/catalogue/offer';
 import {preferLive} from '../directory';
 import type {Row} from '../findings';
-import {checkAgreement, groupsOf, type Group} from '../groups';
+import {checkAgreement} from './agreement';
 import type {SlotValues} from './readers';
 import type {Revision} from './revision';
 

@@ -1,9 +1,9 @@
+import {groupsOf} from '@douz/domain/lists/groups';
 import {foldText} from '@douz/domain/text/search';
 import {readManagedFacility} from '../../catalogue/managed-facilities';
 import {batchesOf} from '../batches';
 import type {Directory} from '../directory';
 import type {Row} from '../findings';
-import {groupsOf} from '../groups';
 import type {ImportContext} from '../import-context';
 import type {MemberValues} from './reader';
 

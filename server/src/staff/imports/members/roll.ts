@@ -1,9 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import type {ManagedSlot} from '@douz/domain/contracts/managed-catalogue';
+import {groupsOf} from '@douz/domain/lists/groups';
 import {periodsOverlap, plusDays} from '@douz/domain/rules/calendar';
 import {seatsLeft, slotsOverlap} from '@douz/domain/rules/slots';
 import type {Place} from '../findings';
-import {groupsOf} from '../groups';
 import type {ImportContext} from '../import-context';
 import type {Enrolment} from './enrolment';
 import type {MemberRecord} from './records';
