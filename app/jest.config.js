@@ -12,16 +12,18 @@ const UNCOMPILED_PACKAGES = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
+  // The preset's is iOS. Most members have Android, and most branches are for it.
+  haste: {defaultPlatform: 'android', platforms: ['android', 'ios', 'native']},
   roots: ['<rootDir>/test'],
   testPathIgnorePatterns: ['<rootDir>/test/release/'],
   resolver: 'react-native-reanimated/jest/resolver',
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/support/noStyles.js',
-    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
   },
   transformIgnorePatterns: [
     `node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`,
   ],
+  globalSetup: '<rootDir>/test/support/compileStyles.js',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',

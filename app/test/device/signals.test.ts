@@ -50,6 +50,6 @@ test('inactive is told apart from the background', () => {
 
   expect(told).toEqual(['active', 'inactive', 'background']);
   expect(
-    AppState.addEventListener.mock.results[0].value.remove,
+    AppState.addEventListener.mock.results.at(-1).value.remove,
   ).toHaveBeenCalled();
 });

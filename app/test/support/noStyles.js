@@ -1,1 +1,1 @@
-// Class names do not become styles under Jest: looks are judged in the browser.
+// Stands for global.css, which setUp.ts registers in its compiled form.
