@@ -5,7 +5,14 @@ import {describe, expect, onTestFinished, test, vi} from 'vitest';
 import {AccessRule} from '../../src/http/access-rules';
 import {NetworkController} from '../../src/network/network.controller';
 import {expectBooksToBalance} from '../support/books';
-import {callAs, DETOURS, kindOf, roleOf, watchedCallAs} from './callers';
+import {
+  callAs,
+  kindOf,
+  namingNoFacility,
+  namingOtherFacility,
+  roleOf,
+  watchedCallAs,
+} from './callers';
 import {startNetwork, validCall} from './network';
 import {departuresFrom, undescribedIn} from './openapi';
 import {CALLERS, NOT_API, OTHER_REFUSALS, RULES} from './who-gets-in';
@@ -51,6 +58,16 @@ async function expectRefused(caller, example, {code, tells = []}) {
   expect(writes, caller).toEqual([]);
 }
 
+async function expectNoWayRound(caller, example) {
+  const own = await watchedCallAs(world, caller, namingOtherFacility(example));
+  const none = await watchedCallAs(world, caller, namingNoFacility(example));
+  expect([...own.reached, ...none.reached], caller).toEqual([]);
+  if (example.call.path.includes('facilityId=')) {
+    // A report's totals bear no id, so they are compared.
+    expect(none.text, caller).toBe(own.text);
+  }
+}
+
 function expectServed(caller, route, answer) {
   expect(
     answer.status,
@@ -76,13 +93,7 @@ describe.each(RULES.map(each => [each.rule, each]))(
       for (const caller of refused) {
         await expectRefused(caller, example, refusalOf(caller, route, lets));
         if (namesFacility && lets.includes(roleOf(caller))) {
-          for (const detour of DETOURS) {
-            const attempt = detour(await validCall(world, route));
-            expect(
-              (await watchedCallAs(world, caller, attempt)).reached,
-              caller,
-            ).toEqual([]);
-          }
+          await expectNoWayRound(caller, await validCall(world, route));
         }
       }
       for (const caller of lets) {

@@ -63,12 +63,14 @@ export async function watchedCallAs(world, caller, example) {
   return {...answer, reached: marks.filter(mark => seen.includes(mark))};
 }
 
-/** Two ways round a check of the facility named: to name one's own, and to name none. */
-export const DETOURS = [
-  (json, {facility, facilityId}) =>
-    json.replaceAll(facilityId, idOf('facility', 1 - facility)),
-  json => json.replace('facilityId', 'ignored'),
-].map(rewrite => ({scene, call}) => ({
-  scene,
-  call: JSON.parse(rewrite(JSON.stringify(call), scene)),
-}));
+function rewritten({scene, call}, from, to) {
+  return {scene, call: JSON.parse(JSON.stringify(call).replaceAll(from, to))};
+}
+
+export function namingOtherFacility(example) {
+  const {facility, facilityId} = example.scene;
+  return rewritten(example, facilityId, idOf('facility', 1 - facility));
+}
+
+export const namingNoFacility = example =>
+  rewritten(example, 'facilityId', 'ignored');
