@@ -16,7 +16,8 @@ export async function gate({
 }: Tour) {
   const {id} = await subscribe(parent);
   await keepVerdicts(desk);
-  await openAs('guard');
+  // A manager's tabs leave less room than a guard has.
+  await openAs('manager', 'gate');
   await show('ready', 'gate.ready.title');
   await scan(desk, await parent.accessToken(id));
   await show('refused', 'gate.reasons.outside_slot.title');

@@ -11,7 +11,7 @@ export function FacePlate({face, children}: PropsWithChildren<{face: Face}>) {
   return (
     <div className="flex w-full max-w-3xl flex-col gap-4 rounded-3xl bg-sheet p-5 text-start text-ink">
       <div className="flex items-center gap-x-6 gap-y-3 max-sm:flex-col max-sm:text-center">
-        <div className="*:!size-[clamp(9rem,min(30cqw,30vh),20rem)]">
+        <div className="*:!size-[clamp(9rem,min(30cqw,25vh),20rem)]">
           <Avatar name={face.fullName} photoUrl={face.photoUrl} size={180} />
         </div>
         <div className="flex min-w-0 flex-col gap-2">
