@@ -1,5 +1,6 @@
 import type {Subscription} from '@douz/domain/contracts/subscriptions';
 import {capitalised} from '@douz/domain/format/dates';
+import type {Group} from '@douz/domain/lists/groups';
 import {
   daysBetween,
   type CalendarDate,
@@ -8,7 +9,6 @@ import {
 import type {WeeklyTime} from '@douz/domain/rules/slots';
 import {wallClockAt, type Instant} from '@douz/domain/rules/time';
 import {useTranslation} from 'react-i18next';
-import type {Group} from '../utils/helpers/groups';
 import {useToday, useZone} from '../utils/hooks/clock';
 import {useFormat} from './useFormat';
 

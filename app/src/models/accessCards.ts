@@ -1,8 +1,8 @@
 import type {Subscription} from '@douz/domain/contracts/subscriptions';
+import {groupsOf, type Group} from '@douz/domain/lists/groups';
 import {nearestSession} from '@douz/domain/rules/sessions';
 import {hasCard} from '@douz/domain/rules/subscriptions';
 import {dateAt, dayEnd, type Instant, type Zone} from '@douz/domain/rules/time';
-import {groupsOf, type Group} from '../utils/helpers/groups';
 
 export interface AccessCard {
   beneficiaryId: string;

@@ -1,5 +1,6 @@
 import type {Closure} from '@douz/domain/contracts/catalogue';
 import type {Subscription} from '@douz/domain/contracts/subscriptions';
+import {groupsOf, type Group} from '@douz/domain/lists/groups';
 import {periodsOverlap, type Period} from '@douz/domain/rules/calendar';
 import {
   nearestSession,
@@ -7,7 +8,6 @@ import {
   type Session,
 } from '@douz/domain/rules/sessions';
 import type {Instant, Zone} from '@douz/domain/rules/time';
-import {groupsOf, type Group} from '../utils/helpers/groups';
 import {isActive, isPaid} from './subscriptions';
 
 /** One session, with everyone in the family who attends it. */

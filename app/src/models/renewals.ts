@@ -1,4 +1,5 @@
 import type {Subscription} from '@douz/domain/contracts/subscriptions';
+import {groupsOf, type Group} from '@douz/domain/lists/groups';
 import {
   periodFrom,
   type CalendarDate,
@@ -6,7 +7,6 @@ import {
 } from '@douz/domain/rules/calendar';
 import {renewalOf, type Renewal} from '@douz/domain/rules/renewal';
 import {isEndingSoon} from '@douz/domain/rules/subscriptions';
-import {groupsOf, type Group} from '../utils/helpers/groups';
 import {byUrgency} from './subscriptions';
 
 /** `today` is a new registration, and `followOn` a renewal proper. */

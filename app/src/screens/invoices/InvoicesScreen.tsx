@@ -1,4 +1,5 @@
 import type {Invoice} from '@douz/domain/contracts/invoices';
+import {groupsOf, type Group} from '@douz/domain/lists/groups';
 import {useTranslation} from 'react-i18next';
 import {EmptyArt} from '../../assets/empty/EmptyArt';
 import {Button} from '../../components/Button/Button';
@@ -7,7 +8,6 @@ import {ListScreen} from '../../components/Screen/ListScreen';
 import {EmptyState} from '../../components/State/EmptyState';
 import {QueryView} from '../../components/State/QueryView';
 import type {ScreenProps} from '../../navigation/params';
-import {groupsOf, type Group} from '../../utils/helpers/groups';
 import {useInvoices} from '../../utils/hooks/invoices';
 import {PaymentDocuments} from './components/PaymentDocuments';
 

@@ -1,4 +1,5 @@
 import type {Subscription} from '@douz/domain/contracts/subscriptions';
+import type {Group} from '@douz/domain/lists/groups';
 import {presentHours} from '@douz/domain/rules/opening';
 import {wallClockAt} from '@douz/domain/rules/time';
 import {useNavigation} from '@react-navigation/native';
@@ -10,7 +11,6 @@ import {HeroFigure} from '../../../components/cards/HeroFigure';
 import {ActivityLine} from '../../../components/cards/subscription/ActivityLine';
 import {useSubscriptionTexts} from '../../../i18n/useSubscriptionTexts';
 import {nearestOuting} from '../../../models/outings';
-import type {Group} from '../../../utils/helpers/groups';
 import {useNow, useZone} from '../../../utils/hooks/clock';
 import {useAccessCards} from '../../cards/useAccessCards';
 

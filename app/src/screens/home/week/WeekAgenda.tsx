@@ -1,5 +1,6 @@
 import type {Subscription} from '@douz/domain/contracts/subscriptions';
 import {capitalised} from '@douz/domain/format/dates';
+import {groupsOf, type Group} from '@douz/domain/lists/groups';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -15,7 +16,6 @@ import {Surface} from '../../../components/Surface/Surface';
 import {Text} from '../../../components/Text/Text';
 import {useFormat} from '../../../i18n/useFormat';
 import type {Outing} from '../../../models/outings';
-import {groupsOf, type Group} from '../../../utils/helpers/groups';
 import {useToday} from '../../../utils/hooks/clock';
 
 function PartyCard({

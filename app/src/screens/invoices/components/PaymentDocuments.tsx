@@ -1,4 +1,5 @@
 import type {Invoice} from '@douz/domain/contracts/invoices';
+import type {Group} from '@douz/domain/lists/groups';
 import {dateAt} from '@douz/domain/rules/time';
 import {useNavigation} from '@react-navigation/native';
 import DocumentText from 'iconsax-react-native/dist/esm/DocumentText';
@@ -13,7 +14,6 @@ import {IconDisc} from '../../../components/Icon/IconDisc';
 import {Surface} from '../../../components/Surface/Surface';
 import {Text} from '../../../components/Text/Text';
 import {useFormat} from '../../../i18n/useFormat';
-import type {Group} from '../../../utils/helpers/groups';
 import {useZone} from '../../../utils/hooks/clock';
 
 const DISCS = {

@@ -1,4 +1,5 @@
 import type {Subscription} from '@douz/domain/contracts/subscriptions';
+import type {Group} from '@douz/domain/lists/groups';
 import {useNavigation} from '@react-navigation/native';
 import {
   renewalCandidates,
@@ -6,7 +7,6 @@ import {
   startsFor,
   type RenewalStart,
 } from '../../../models/renewals';
-import type {Group} from '../../../utils/helpers/groups';
 import {useToday} from '../../../utils/hooks/clock';
 import {useStartWizard} from '../../../utils/hooks/wizard';
 
