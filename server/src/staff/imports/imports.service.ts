@@ -6,7 +6,6 @@ import {Injectable} from '@nestjs/common';
 import {and, desc, eq, getTableColumns, lt, ne, type SQL} from 'drizzle-orm';
 import {Database} from '../../database/database';
 import {onlyRow} from '../../database/rows';
-import {expireLapsedOrders} from '../../orders/order-state';
 import {NetworkClock} from '../../time/network-clock';
 import {csvFile} from '../spreadsheet-files';
 import type {StaffCaller} from '../staff-caller';
@@ -42,8 +41,6 @@ export class ImportsService {
           lt(imports.heardAt, moment.now - HOUR),
         ),
       );
-    // A lapsed order must not count as something that a member already holds.
-    await expireLapsedOrders(this.db, moment.now);
     const {id} = await this.db
       .insert(imports)
       .values({

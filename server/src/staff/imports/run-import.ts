@@ -2,6 +2,7 @@ import type {ImportRequest, ImportStatus} from '@douz/domain/contracts/imports';
 import type {Language} from '@douz/domain/contracts/values';
 import {eq, TransactionRollbackError} from 'drizzle-orm';
 import type {Database, Queryable} from '../../database/database';
+import {expireLapsedOrders} from '../../orders/order-state';
 import type {Moment} from '../../time/network-clock';
 import {recordAudit} from '../audit/record-audit';
 import {lockCatalogue} from '../catalogue/lock-catalogue';
@@ -50,6 +51,8 @@ export async function runImport(
     );
     onProgress(DONE.cells);
 
+    // A lapsed order must not count as something that a member already holds.
+    await expireLapsedOrders(db, moment.now);
     await db.transaction(async tx => {
       if (mode === 'apply') {
         await lockCatalogue(tx);
