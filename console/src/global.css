@@ -28,7 +28,7 @@
   }
 
   .pressable {
-    @apply focus-ring cursor-pointer transition-opacity hover:opacity-85 active:opacity-70 data-[disabled]:cursor-default data-[disabled]:opacity-40 data-[pressed]:opacity-70;
+    @apply focus-ring cursor-pointer transition-opacity hover:brightness-95 active:opacity-70 data-[disabled]:cursor-default data-[disabled]:opacity-40 data-[pressed]:opacity-70;
   }
 
   .surface {
@@ -57,7 +57,7 @@
   }
 
   .popover {
-    @apply max-w-[calc(100vw-1.5rem)] overflow-auto rounded-2xl border border-hairline bg-sheet p-2 shadow-floating outline-none data-[entering]:animate-fade;
+    @apply max-w-[calc(100vw-1.5rem)] overflow-auto rounded-2xl border border-hairline bg-sheet p-2 shadow-floating outline-none motion-safe:data-[entering]:animate-fade;
   }
 
   .menu-row {

@@ -28,8 +28,10 @@ export function deskOn(page: Page, language: Language) {
     button(...wording)
       .first()
       .click();
-  // A toast is a dialog too, but not a modal one.
-  const dialogs = page.locator('[role$=dialog]:not([aria-modal=false])');
+  // Toasts and popovers have the role too.
+  const dialogs = page.locator(
+    '[role$=dialog]:not([aria-modal=false], [data-trigger])',
+  );
 
   return {
     ...finder,

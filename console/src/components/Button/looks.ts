@@ -1,7 +1,7 @@
 import {clsx} from 'clsx';
 
 const LOOKS = {
-  primary: 'bg-action px-5 text-on-action',
+  primary: 'bg-action px-5 text-on-action hover:contrast-75',
   secondary: 'bg-quiet px-5 text-ink',
   outline: 'border border-outline px-5 text-ink',
   text: 'px-2 text-violet-ink',
