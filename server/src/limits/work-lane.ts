@@ -2,7 +2,7 @@ import {Refusal} from '@douz/domain/failures/refusal';
 import pLimit from 'p-limit';
 
 /**
- * Runs slow native work one piece at a time. Node's pool has four threads, and
+ * Runs slow work one piece at a time. Node's pool has four threads, and
  * gate scans need a free one to check a signature.
  */
 export function workLane(mostWaiting: number) {

@@ -1,6 +1,5 @@
 import {extname} from 'node:path';
 import type {Language} from '@douz/domain/contracts/values';
-import {Refusal} from '@douz/domain/failures/refusal';
 import {MINUTE} from '@douz/domain/rules/time';
 import {
   Injectable,
@@ -8,6 +7,7 @@ import {
   type OnApplicationShutdown,
 } from '@nestjs/common';
 import {Tinypool} from 'tinypool';
+import {workLane} from '../../limits/work-lane';
 import type {InvoiceRow} from '../invoices.tables';
 
 export interface PrintJob {
@@ -34,15 +34,15 @@ export class PdfPrinter implements OnApplicationShutdown {
     // An idle printer that dies is replaced. Unheard, that would end the server.
   }).on('error', () => {});
 
+  // Not the pool's own queue, which stalls for good if the printer dies at work.
+  private readonly inTurn = workLane(MOST_WAITING);
+
   /** In the language of the sale by default. Only the labels differ by language. */
   async print(
     invoice: InvoiceRow,
     language = invoice.content.language,
   ): Promise<Buffer> {
-    if (this.pool.queueSize >= MOST_WAITING) {
-      throw new Refusal('unavailable', {retryAfterSeconds: 5});
-    }
-    return Buffer.from(await this.pool.run({invoice, language}));
+    return Buffer.from(await this.inTurn(() => this.run({invoice, language})));
   }
 
   async file(
@@ -57,5 +57,15 @@ export class PdfPrinter implements OnApplicationShutdown {
 
   onApplicationShutdown(): Promise<void> {
     return this.pool.destroy();
+  }
+
+  /** A printer that dies as it starts tells the pool, and not the job that waits for it. */
+  private run(job: PrintJob): Promise<Uint8Array> {
+    const death = new AbortController();
+    const abort = () => death.abort();
+    this.pool.once('error', abort);
+    return this.pool
+      .run(job, {signal: death.signal})
+      .finally(() => this.pool.off('error', abort));
   }
 }
