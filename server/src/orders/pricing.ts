@@ -8,7 +8,7 @@ import {plans} from '../catalogue/catalogue.tables';
 import {plansWithId} from '../catalogue/plan.queries';
 import {runningPromotions} from '../catalogue/promotion.queries';
 import type {Queryable, Transaction} from '../database/database';
-import {isHeldAt, ofMember} from '../subscriptions/conditions';
+import {isHeldAt, ofMember, ofRecord} from '../subscriptions/conditions';
 import {weeklySlots} from '../subscriptions/subscription.queries';
 import {subscriptions} from '../subscriptions/subscriptions.tables';
 import type {Moment} from '../time/network-clock';
@@ -54,6 +54,18 @@ export async function priceParty(
   };
 }
 
+/** The app and the counter each lock their own record of a linked person; this they share. */
+async function lockLinkedPeople(
+  tx: Transaction,
+  {people}: Party,
+): Promise<void> {
+  const anyOfThem = sql`any(${sql.param(people.map(({id}) => id))}::uuid[])`;
+  await tx.execute(sql`
+    select pg_advisory_xact_lock(hashtextextended(on_site_person_id::text, 0))
+    from subscriptions where ${ofRecord(anyOfThem)}
+    group by on_site_person_id order by on_site_person_id`);
+}
+
 /** Keeps the plan as it is until the sale commits: some edits are for unsold plans only. */
 export async function priceForSale(
   tx: Transaction,
@@ -66,5 +78,6 @@ export async function priceForSale(
     .from(plans)
     .where(eq(plans.id, party.planId))
     .for('key share');
+  await lockLinkedPeople(tx, party);
   return priceParty(tx, party, wish, moment);
 }

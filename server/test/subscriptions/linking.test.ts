@@ -2,7 +2,12 @@ import {expect, test} from 'vitest';
 import {addGate, addMember, addPerson, addStaff} from '../support/callers';
 import {addPlan, booked} from '../support/catalogue';
 import {ok, refused} from '../support/client';
-import {registerOnSite, tokenOf} from '../support/purchases';
+import {
+  basketOf,
+  placeOrder,
+  registerOnSite,
+  tokenOf,
+} from '../support/purchases';
 import {startWorld} from '../support/world';
 
 const world = startWorld();
@@ -96,4 +101,26 @@ test('the person joins a beneficiary of the same name and birth date, and a twin
   expect((await ok(link(member, twin.reference))).beneficiaryId).not.toBe(
     salma.id,
   );
+});
+
+test('the app and the counter selling one plan to a linked person at once sell it once', async () => {
+  for (let round = 0; round < 5; round += 1) {
+    const {plan, cashier, reference} = await registered();
+    const member = await addMember(world);
+    const {beneficiaryId: id} = await ok(link(member, reference));
+    const gym = await addPlan(world, {
+      facilityId: plan.facilityId,
+      slotsPerWeek: 0,
+    });
+    const answers = await Promise.all([
+      placeOrder(member, {
+        ...basketOf(member, gym, [{id}]),
+        expectedTotal: 100,
+      }),
+      registerOnSite(cashier, gym),
+    ]);
+    expect(answers.map(({status, body}) => body.code ?? status).sort()).toEqual(
+      [200, 'already_subscribed'],
+    );
+  }
 });
