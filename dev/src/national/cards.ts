@@ -28,24 +28,22 @@ export async function reopenGates({pool, clock}: Deployment): Promise<void> {
 export function signCards(
   {settings, facilities}: Deployment,
   most: number,
-): Promise<Card[]> {
+): Card[] {
   const codec = new PassCodec(settings);
   const exp = Math.floor(Date.now() / SECOND) * SECOND + PASS_LIFETIME;
   const length = Math.min(
     most,
     facilities * FAMILIES_PER_FACILITY * FAMILY_SIZE,
   );
-  return Promise.all(
-    Array.from({length}, async (_, person) => ({
-      person,
-      facility: Math.floor(person / FAMILY_SIZE) % facilities,
-      token: await codec.write({
-        sub: idOf('present', person),
-        ben: idOf('person', person),
-        exp,
-      }),
-    })),
-  );
+  return Array.from({length}, (_, person) => ({
+    person,
+    facility: Math.floor(person / FAMILY_SIZE) % facilities,
+    token: codec.write({
+      sub: idOf('present', person),
+      ben: idOf('person', person),
+      exp,
+    }),
+  }));
 }
 
 export function cardAt(cards: Card[], turn: number): Card {

@@ -38,18 +38,15 @@ export class PassesService {
       issuedAt: toIso(start),
       expiresAt: toIso(end),
     }));
-    const passes = [];
-    // A card at a time, so that a large family never fills the gates' thread pool.
-    for (const {sub, ben} of cards) {
-      const signing = windows.map(async ({exp, issuedAt, expiresAt}) => ({
+    const passes = cards.flatMap(({sub, ben}) =>
+      windows.map(({exp, issuedAt, expiresAt}) => ({
         subscriptionId: sub,
         beneficiaryId: ben,
-        token: await this.codec.write({sub, ben, exp}),
+        token: this.codec.write({sub, ben, exp}),
         issuedAt,
         expiresAt,
-      }));
-      passes.push(...(await Promise.all(signing)));
-    }
+      })),
+    );
     return {serverTime: toIso(now), passes};
   }
 }

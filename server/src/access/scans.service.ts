@@ -53,8 +53,8 @@ export class ScansService implements OnApplicationShutdown {
     return this.pool.end();
   }
 
-  async scan(scanner: Scanner, {scanId, token}: Scan): Promise<Judgement> {
-    const claims = await this.codec.read(token);
+  scan(scanner: Scanner, {scanId, token}: Scan): Promise<Judgement> {
+    const claims = this.codec.read(token);
     const denial = claims
       ? windowDenial(claims.exp, this.clock.now())
       : 'invalid_token';

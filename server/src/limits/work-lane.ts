@@ -1,10 +1,7 @@
 import {Refusal} from '@douz/domain/failures/refusal';
 import pLimit from 'p-limit';
 
-/**
- * Runs slow work one piece at a time. Node's pool has four threads, and
- * gate scans need a free one to check a signature.
- */
+/** Runs slow work one piece at a time, so that it leaves the cores to gate scans. */
 export function workLane(mostWaiting: number) {
   const limit = pLimit(1);
   return async <Result>(work: () => Promise<Result>): Promise<Result> => {

@@ -107,9 +107,9 @@ test('a Vguang reader stays shut, whatever it reads', async () => {
     ben: anyId,
     exp: seconds.map(second => second * 1000),
   });
-  const tokens = await Promise.all(
-    fc.sample(claims, {seed: 6, numRuns: 100}).map(each => codec.write(each)),
-  );
+  const tokens = fc
+    .sample(claims, {seed: 6, numRuns: 100})
+    .map(each => codec.write(each));
   const readings = fc.oneof(
     fc.constantFrom(...tokens),
     fc.uint8Array({maxLength: 20_000, size: 'max'}),
