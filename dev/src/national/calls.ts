@@ -21,14 +21,14 @@ export function formOf(fields: Record<string, string>) {
 const pools = new Map<string, Pool>();
 
 /** Gives the answer, whatever its status. */
-export async function exchange(
+export function exchange(
   url: string,
   {method = 'GET', path, token, body, headers}: Call,
-) {
+): Promise<{status: number; type: string; bytes: Buffer}> {
   const pool = pools.get(url) ?? new Pool(url);
   pools.set(url, pool);
   const isJson = typeof body === 'object' && !Buffer.isBuffer(body);
-  const response = await pool.request({
+  const request = {
     method,
     path,
     body: isJson ? JSON.stringify(body) : body,
@@ -37,12 +37,21 @@ export async function exchange(
       ...(isJson && {'content-type': 'application/json'}),
       ...headers,
     },
-  });
-  return {
-    status: response.statusCode,
-    type: String(response.headers['content-type'] ?? ''),
-    bytes: Buffer.from(await response.body.arrayBuffer()),
   };
+  // With no stream for the answer, load takes less of the cores that it shares with the server.
+  return new Promise((resolve, reject) => {
+    const head = {status: 0, type: ''};
+    const chunks: Buffer[] = [];
+    pool.dispatch(request, {
+      onRequestStart() {},
+      onResponseStart(_controller, status, {'content-type': type = ''}) {
+        Object.assign(head, {status, type});
+      },
+      onResponseData: (_controller, chunk) => chunks.push(chunk),
+      onResponseEnd: () => resolve({...head, bytes: Buffer.concat(chunks)}),
+      onResponseError: (_controller, error) => reject(error),
+    });
+  });
 }
 
 /** Gives the answer's bytes, and throws unless it is a success. */
