@@ -1,7 +1,7 @@
 import type {Visit} from '@douz/domain/contracts/access';
 import {MOST_VISITS_LISTED} from '@douz/domain/contracts/subscriptions';
 import {toIso} from '@douz/domain/rules/time';
-import {desc, eq, type SQL} from 'drizzle-orm';
+import {desc, eq, sql, type SQL} from 'drizzle-orm';
 import type {Queryable} from '../database/database';
 import {prepared} from '../database/prepared';
 import {inChain} from '../subscriptions/subscription.queries';
@@ -44,10 +44,17 @@ export async function latestVisitsOfChain(
   return rows.map(visitOf);
 }
 
+const accountVisits = prepared(db =>
+  selectVisits(
+    db,
+    eq(subscriptions.accountId, sql.placeholder('accountId')),
+  ).prepare('account_visits'),
+);
+
 export async function visitsOfAccount(
   db: Queryable,
   accountId: string,
 ): Promise<Visit[]> {
-  const rows = await selectVisits(db, eq(subscriptions.accountId, accountId));
+  const rows = await accountVisits(db).execute({accountId});
   return rows.map(visitOf);
 }

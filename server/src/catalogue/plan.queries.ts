@@ -3,10 +3,19 @@ import {toIso, type Instant} from '@douz/domain/rules/time';
 import {and, eq, getTableColumns, isNull, sql, type SQL} from 'drizzle-orm';
 import type {Queryable} from '../database/database';
 import {prepared} from '../database/prepared';
+import {onlyRow} from '../database/rows';
 import {facilities, plans, slots} from './catalogue.tables';
 import {seatsTakenAt} from './seats';
 
 const id = sql.placeholder('id');
+
+// One JSON value, since Drizzle is slow to map a hundred rows.
+const slotTuples = sql<
+  [string, number, string, string, number, number][]
+>`coalesce(json_agg(
+  json_build_array(id, weekday, start_time, end_time, capacity, ${seatsTakenAt(sql.placeholder('now'))})
+  order by (weekday + 6) % 7, start_time, id
+), '[]')`;
 
 /** Slots are read apart from plans, so that a shared slot is counted once. */
 function plansOnSale(name: string, whichPlans: SQL, whichSlots: SQL) {
@@ -31,31 +40,30 @@ function plansOnSale(name: string, whichPlans: SQL, whichSlots: SQL) {
       )
       .prepare(`${name}_plans`),
     slots: db
-      .select({
-        id: slots.id,
-        weekday: slots.weekday,
-        start: slots.start,
-        end: slots.end,
-        capacity: slots.capacity,
-        booked: seatsTakenAt(sql.placeholder('now')),
-      })
+      .select({offered: slotTuples})
       .from(slots)
       .where(and(whichSlots, isNull(slots.archivedAt)))
-      .orderBy(sql`(weekday + 6) % 7`, slots.start, slots.id)
       .prepare(`${name}_slots`),
   }));
 
   return async (db: Queryable, key: string, now: Instant): Promise<Plan[]> => {
     const values = {id: key, now: toIso(now)};
     const planRows = await statements(db).plans.execute(values);
-    const slotRows = await statements(db).slots.execute(values);
+    const {offered} = onlyRow(await statements(db).slots.execute(values));
     return planRows.map(({slotIds, ...plan}) => {
-      const offered = new Set(slotIds);
-      const own = slotRows.filter(slot => offered.has(slot.id));
-      return {
-        ...plan,
-        slots: own.map((slot): Slot => ({...slot, planId: plan.id})),
-      };
+      const own = new Set(slotIds);
+      const ownSlots = offered
+        .filter(([slotId]) => own.has(slotId))
+        .map(([slotId, weekday, start, end, capacity, booked]): Slot => ({
+          id: slotId,
+          planId: plan.id,
+          weekday,
+          start,
+          end,
+          capacity,
+          booked,
+        }));
+      return {...plan, slots: ownSlots};
     });
   };
 }

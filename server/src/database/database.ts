@@ -23,6 +23,8 @@ export function openPool(url: string, config: PoolConfig = {}): Pool {
   const pool = new Pool({
     connectionString: url,
     application_name: 'douz',
+    // Compiling a report's query takes longer than it saves.
+    options: '-c jit=off',
     keepAlive: true,
     keepAliveInitialDelayMillis: 30 * SECOND,
     // Prepared statements live as long as their connection.

@@ -1,6 +1,7 @@
 import type {ReportQuery, VisitsReport} from '@douz/domain/contracts/money';
+import {daysBetween} from '@douz/domain/rules/calendar';
 import {sumOf} from '@douz/domain/rules/money';
-import {and, between, count, isNotNull} from 'drizzle-orm';
+import {and, between, count, isNotNull, sql} from 'drizzle-orm';
 import {visits} from '../../access/access.tables';
 import type {Queryable} from '../../database/database';
 import {inScope} from '../scope';
@@ -10,13 +11,18 @@ export async function visitsReport(
   db: Queryable,
   query: ReportQuery,
 ): Promise<VisitsReport> {
+  const {startDate, endDate, facilityId} = query;
+  // Given the days one by one, the index skips the other facilities.
+  const inPeriod = facilityId
+    ? sql`day = any(array(select ${startDate}::date + generate_series(0, ${daysBetween(startDate, endDate)})))`
+    : between(visits.day, startDate, endDate);
   const rows = await db
     .select({hour: visits.hour, visits: count()})
     .from(visits)
     .where(
       and(
         isNotNull(visits.session),
-        between(visits.day, query.startDate, query.endDate),
+        inPeriod,
         inScope(visits.facilityId, query),
       ),
     )
