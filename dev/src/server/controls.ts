@@ -44,14 +44,12 @@ export function devControls({clock, inbox, server, env}: Stack): Express {
       awaitDelivery(server).then(
         () =>
           response.json(
-            inbox
-              .messages()
-              .map(({channel, to, subject, text}) => ({
-                channel,
-                to,
-                subject,
-                text,
-              })),
+            inbox.messages().map(({channel, to, subject, text}) => ({
+              channel,
+              to,
+              subject,
+              text,
+            })),
           ),
         next,
       );

@@ -107,14 +107,12 @@ describe('the gate', () => {
     const token = await tokenAt('03T17:00');
     const elsewhere = await addGate(world, (await addFacility(world)).id);
     expect(outcome(await elsewhere.scan(token))).toBe('wrong_facility');
-    await world.db
-      .insert(closures)
-      .values({
-        facilityId: plan.facilityId,
-        startDate: '2027-03-03',
-        endDate: '2027-03-03',
-        reasons: {fr: 'Aïd'},
-      });
+    await world.db.insert(closures).values({
+      facilityId: plan.facilityId,
+      startDate: '2027-03-03',
+      endDate: '2027-03-03',
+      reasons: {fr: 'Aïd'},
+    });
     expect(outcome(await gate.scan(token))).toBe('facility_closed');
     await world.query(
       "update subscriptions set status = 'cancelled' where plan_id = $1",

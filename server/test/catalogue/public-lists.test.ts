@@ -49,14 +49,12 @@ test('the list is downloaded again only when the catalogue has changed', async (
 
 test('a closure is listed until it is over, and an archived facility not at all', async () => {
   const {facilityId} = await addPlan(world);
-  await world.db
-    .insert(closures)
-    .values({
-      facilityId,
-      startDate: '2027-03-01',
-      endDate: '2027-03-01',
-      reasons: {fr: 'Travaux'},
-    });
+  await world.db.insert(closures).values({
+    facilityId,
+    startDate: '2027-03-01',
+    endDate: '2027-03-01',
+    reasons: {fr: 'Travaux'},
+  });
   expect((await listed(facilityId)).closures).toHaveLength(1);
   world.setTime('2027-03-02T00:00:00Z');
   expect((await listed(facilityId)).closures).toEqual([]);
