@@ -38,7 +38,7 @@ export const denialReasons = [
 ] as const;
 export type DenialReason = (typeof denialReasons)[number];
 
-export const visitResults = ['granted', 'denied'] as const;
+const visitResults = ['granted', 'denied'] as const;
 
 export const scanSchema = z.object({
   scanId: z.string('required').regex(/^[ -~]{1,100}$/, 'invalid'),

@@ -40,7 +40,7 @@ export const openingHoursSchema = z.object({
 export type OpeningHours = z.infer<typeof openingHoursSchema>;
 
 /** Whole days, both ends included. */
-export const closureSchema = z.object({
+const closureSchema = z.object({
   id: idSchema,
   startDate: calendarDateSchema,
   endDate: calendarDateSchema,

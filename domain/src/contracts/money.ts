@@ -15,7 +15,7 @@ export const moneyActions = [
   'subscription_cancelled',
 ] as const;
 
-export const LONGEST_REPORT_DAYS = 366;
+const LONGEST_REPORT_DAYS = 366;
 
 /** Without a facility: the whole network, or a manager's own facility. */
 export const scopeSchema = z.object({facilityId: idSchema.optional()});

@@ -5,7 +5,7 @@ import {instantSchema} from './values';
 /** Every answer carries the server's time in this header, in ISO 8601. */
 export const SERVER_TIME_HEADER = 'x-server-time';
 
-export const channels = ['email', 'sms'] as const;
+const channels = ['email', 'sms'] as const;
 export type Channel = (typeof channels)[number];
 
 /** What clients need to know of this deployment. */

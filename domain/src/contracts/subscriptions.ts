@@ -18,7 +18,7 @@ export const subscriptionStatuses = [
 ] as const;
 export type SubscriptionStatus = (typeof subscriptionStatuses)[number];
 
-export const subscriptionSources = ['app', 'counter_linked'] as const;
+const subscriptionSources = ['app', 'counter_linked'] as const;
 
 export const subscriptionSchema = z.object({
   id: idSchema,

@@ -20,7 +20,7 @@ import {periodToRenew, type Renewable} from './renewal';
 import {checkSeats, chosenSlots, slotsOverlap} from './slots';
 
 /** A subscription that is pending or active now. */
-export interface Holding extends Period {
+interface Holding extends Period {
   planId: string;
   slots: readonly WeeklySlot[];
 }
@@ -84,14 +84,14 @@ function hasRate(place: Place): place is Place & {band: PriceBand} {
 }
 
 /** A slot's id for each seat to find: a person counts once in a slot. */
-export function newSeats(applicants: readonly Applicant[]): string[] {
+function newSeats(applicants: readonly Applicant[]): string[] {
   return applicants.flatMap(({slotIds, holdings}) => {
     const held = holdings.flatMap(({slots}) => slots.map(slot => slot.id));
     return slotIds.filter(id => !held.includes(id));
   });
 }
 
-export function totalsOf(
+function totalsOf(
   lines: readonly Pick<QuoteLine, 'listPrice' | 'price'>[],
 ): Pick<Quote, 'subtotal' | 'discount' | 'total'> {
   const subtotal = sumOf(lines.map(line => toCentimes(line.listPrice)));

@@ -10,7 +10,7 @@ const LEAST_CARD_TOTAL = 1;
 /** Who takes the money. */
 export type Collector = Processor | 'counter';
 
-export const TIME_TO_PAY: Record<Collector, number> = {
+const TIME_TO_PAY: Record<Collector, number> = {
   cmi: 30 * MINUTE,
   fatourati: 72 * HOUR,
   counter: 72 * HOUR,

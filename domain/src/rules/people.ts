@@ -1,3 +1,7 @@
+import type {
+  BeneficiaryChange,
+  NewBeneficiary,
+} from '../contracts/beneficiaries';
 import type {PriceBand} from '../contracts/catalogue';
 import {invalidField} from '../failures/fields';
 import {Refusal} from '../failures/refusal';
@@ -61,4 +65,27 @@ export function checkStaysInBands(
   if (rates.some(({band, pricedOn}) => !bandFor([band], birthDate, pricedOn))) {
     throw new Refusal('birth_date_outside_band', {field: 'birthDate'});
   }
+}
+
+/** The person after the holder's edit, if the edit is allowed. */
+export function editedPerson(
+  person: NewBeneficiary,
+  change: BeneficiaryChange,
+  rates: readonly PaidRate[],
+  today: CalendarDate,
+): NewBeneficiary {
+  const {
+    fullName = person.fullName,
+    birthDate = person.birthDate,
+    relation = person.relation,
+  } = change;
+  const isHolder = person.relation === 'self';
+  if (isHolder !== (relation === 'self')) {
+    throw new Refusal('holder_is_fixed', {field: 'relation'});
+  }
+  if (birthDate !== person.birthDate) {
+    (isHolder ? checkHolderAge : checkBorn)(birthDate, today);
+    checkStaysInBands(birthDate, rates);
+  }
+  return {fullName, birthDate, relation};
 }

@@ -16,7 +16,7 @@ export function isRunning(promotion: Validity, today: CalendarDate): boolean {
   return promotion.validFrom <= today && today <= promotion.validTo;
 }
 
-export function appliesAt(
+function appliesAt(
   promotion: Validity & Pick<Promotion, 'facilityIds'>,
   facilityId: string,
   today: CalendarDate,

@@ -21,10 +21,7 @@ export function isCurrent(status: SubscriptionStatus): boolean {
   return status === 'pending_payment' || status === 'active';
 }
 
-export function daysRemaining(
-  endDate: CalendarDate,
-  today: CalendarDate,
-): number {
+function daysRemaining(endDate: CalendarDate, today: CalendarDate): number {
   return Math.max(0, daysBetween(today, endDate));
 }
 

@@ -1,4 +1,4 @@
-export const PAYMENT_CODE_LENGTH = 10;
+const PAYMENT_CODE_LENGTH = 10;
 export const ONE_TIME_CODE_LENGTH = 6;
 
 // No 0, 1, I, L or O: references are copied by hand from paper.

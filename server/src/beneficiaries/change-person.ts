@@ -1,10 +1,5 @@
 import type {BeneficiaryChange} from '@douz/domain/contracts/beneficiaries';
-import {Refusal} from '@douz/domain/failures/refusal';
-import {
-  checkBorn,
-  checkHolderAge,
-  checkStaysInBands,
-} from '@douz/domain/rules/people';
+import {editedPerson} from '@douz/domain/rules/people';
 import {foldText} from '@douz/domain/text/search';
 import {eq} from 'drizzle-orm';
 import {accounts} from '../accounts/accounts.tables';
@@ -22,20 +17,13 @@ export async function changePerson(
   change: BeneficiaryChange,
   {now, today}: Moment,
 ): Promise<PersonRow> {
-  const {
-    fullName = person.fullName,
-    birthDate = person.birthDate,
-    relation = person.relation,
-  } = change;
-  const isHolder = person.relation === 'self';
-  if (isHolder !== (relation === 'self')) {
-    throw new Refusal('holder_is_fixed', {field: 'relation'});
-  }
-  if (birthDate !== person.birthDate) {
-    (isHolder ? checkHolderAge : checkBorn)(birthDate, today);
-    checkStaysInBands(birthDate, await ratesHeldBy(tx, person.id, now));
-  }
-  if (isHolder && person.accountId) {
+  const {fullName, birthDate, relation} = editedPerson(
+    person,
+    change,
+    await ratesHeldBy(tx, person.id, now),
+    today,
+  );
+  if (relation === 'self' && person.accountId) {
     await tx
       .update(accounts)
       .set({fullName, birthDate})

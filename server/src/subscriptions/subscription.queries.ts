@@ -61,7 +61,7 @@ const columns = {
 };
 
 /** A reader of the subscriptions that match `where`, whose one placeholder is `key`. Newest first. */
-export function subscriptionReader<Key>(name: string, where: SQL) {
+function subscriptionReader<Key>(name: string, where: SQL) {
   const statement = prepared(db =>
     db
       .select(columns)

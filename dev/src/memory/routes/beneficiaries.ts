@@ -8,9 +8,8 @@ import {parseInput} from '@douz/domain/failures/fields';
 import {found, Refusal} from '@douz/domain/failures/refusal';
 import {
   checkBorn,
-  checkHolderAge,
   checkRoomInFamily,
-  checkStaysInBands,
+  editedPerson,
 } from '@douz/domain/rules/people';
 import {toIso} from '@douz/domain/rules/time';
 import {base64} from 'rfc4648';
@@ -37,18 +36,13 @@ export function changePerson(
   person: PersonRow,
   change: BeneficiaryChange,
 ): PersonRow {
-  const {
-    fullName = person.fullName,
-    birthDate = person.birthDate,
-    relation = person.relation,
-  } = change;
-  const isHolder = person.relation === 'self';
-  if (isHolder !== (relation === 'self')) {
-    throw new Refusal('holder_is_fixed');
-  }
-  (isHolder ? checkHolderAge : checkBorn)(birthDate, call.today);
-  checkStaysInBands(birthDate, heldBy(call, person));
-  if (isHolder) {
+  const {fullName, birthDate, relation} = editedPerson(
+    person,
+    change,
+    heldBy(call, person),
+    call.today,
+  );
+  if (relation === 'self') {
     Object.assign(call.account, {fullName, birthDate});
   }
   return Object.assign(person, {fullName, birthDate, relation});
