@@ -58,7 +58,7 @@ export interface PaidRate {
 }
 
 /** Stops a child's card from being handed on to an adult by an edit. */
-export function checkStaysInBands(
+function checkStaysInBands(
   birthDate: CalendarDate,
   rates: readonly PaidRate[],
 ): void {
